@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { chromium, type Browser } from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
+
+function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  if (CHROMIUM_PATH) {
+    if (!existsSync(CHROMIUM_PATH)) throw new Error(`CHROMIUM_PATH "${CHROMIUM_PATH}" does not exist`);
+    return CHROMIUM_PATH;
+  }
+  const executablePath = PATH.split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidatePath) => existsSync(candidatePath));
+  if (!executablePath) {
+    throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; install Chromium or set CHROMIUM_PATH`);
+  }
+  return executablePath;
+}
+
+/** Launches the installed Chromium, headless. The caller closes it. */
+export async function launchChromium(): Promise<Browser> {
+  // Hinting rounds glyph advances on Linux, which phones do not do.
+  return chromium.launch({ executablePath: findChromium(), args: ['--font-render-hinting=none'] });
+}

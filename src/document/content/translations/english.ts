@@ -1,0 +1,42 @@
+import { enUS } from 'date-fns/locale/en-US';
+import type { Translation } from './translation';
+
+export const english: Translation = {
+  locale: enUS,
+  datePattern: 'd MMM yyyy',
+  headings: {
+    objective: 'Objective',
+    experience: 'Experience',
+    education: 'Education',
+    projects: 'Projects',
+    skills: 'Skills',
+    achievements: 'Achievements',
+    languages: 'Languages',
+    hobbies: 'Hobbies',
+    declaration: 'Declaration',
+    signature: 'Signature',
+    certifications: 'Certifications',
+    volunteering: 'Volunteering',
+    publications: 'Publications',
+    references: 'References',
+    custom: 'Additional information',
+  },
+  proficiencies: { basic: 'basic', conversational: 'conversational', fluent: 'fluent', native: 'native' },
+  skillLevels: ['beginner', 'basic', 'intermediate', 'advanced', 'expert'],
+  labels: {
+    resume: 'Resume',
+    coverLetter: 'Cover letter',
+    present: 'Present',
+    expected: 'Expected',
+    personalDetails: 'Personal details',
+    dateOfBirth: 'Date of birth',
+    dateOfBirthPrefix: 'Born',
+    nationality: 'Nationality',
+    nationalityPrefix: 'Nationality:',
+    place: 'Place',
+    date: 'Date',
+    qualification: 'Qualification',
+    period: 'Period',
+    grade: 'Grade',
+  },
+};

@@ -1,0 +1,42 @@
+import { fr } from 'date-fns/locale/fr';
+import type { Translation } from './translation';
+
+export const french: Translation = {
+  locale: fr,
+  datePattern: 'd MMM yyyy',
+  headings: {
+    objective: 'Objectif',
+    experience: 'Expérience professionnelle',
+    education: 'Formation',
+    projects: 'Projets',
+    skills: 'Compétences',
+    achievements: 'Réalisations',
+    languages: 'Langues',
+    hobbies: 'Centres d’intérêt',
+    declaration: 'Déclaration',
+    signature: 'Signature',
+    certifications: 'Certifications',
+    volunteering: 'Bénévolat',
+    publications: 'Publications',
+    references: 'Références',
+    custom: 'Informations complémentaires',
+  },
+  proficiencies: { basic: 'notions', conversational: 'intermédiaire', fluent: 'courant', native: 'langue maternelle' },
+  skillLevels: ['débutant', 'élémentaire', 'intermédiaire', 'avancé', 'expert'],
+  labels: {
+    resume: 'CV',
+    coverLetter: 'Lettre de motivation',
+    present: 'aujourd’hui',
+    expected: 'Prévu en',
+    personalDetails: 'Informations personnelles',
+    dateOfBirth: 'Date de naissance',
+    dateOfBirthPrefix: 'Date de naissance :',
+    nationality: 'Nationalité',
+    nationalityPrefix: 'Nationalité :',
+    place: 'Lieu',
+    date: 'Date',
+    qualification: 'Diplôme',
+    period: 'Période',
+    grade: 'Mention',
+  },
+};

@@ -1,0 +1,47 @@
+import { de } from 'date-fns/locale/de';
+import type { Translation } from './translation';
+
+export const german: Translation = {
+  locale: de,
+  datePattern: 'd. MMM yyyy',
+  headings: {
+    objective: 'Profil',
+    experience: 'Berufserfahrung',
+    education: 'Ausbildung',
+    projects: 'Projekte',
+    skills: 'Kenntnisse',
+    achievements: 'Erfolge',
+    languages: 'Sprachen',
+    hobbies: 'Interessen',
+    declaration: 'Erklärung',
+    signature: 'Unterschrift',
+    certifications: 'Zertifikate',
+    volunteering: 'Ehrenamt',
+    publications: 'Publikationen',
+    references: 'Referenzen',
+    custom: 'Weitere Angaben',
+  },
+  proficiencies: {
+    basic: 'Grundkenntnisse',
+    conversational: 'gute Kenntnisse',
+    fluent: 'fließend',
+    native: 'Muttersprache',
+  },
+  skillLevels: ['Einstieg', 'Grundkenntnisse', 'gut', 'sehr gut', 'Expertenwissen'],
+  labels: {
+    resume: 'Lebenslauf',
+    coverLetter: 'Anschreiben',
+    present: 'heute',
+    expected: 'Voraussichtlich',
+    personalDetails: 'Persönliche Daten',
+    dateOfBirth: 'Geburtsdatum',
+    dateOfBirthPrefix: 'Geboren am',
+    nationality: 'Staatsangehörigkeit',
+    nationalityPrefix: 'Staatsangehörigkeit:',
+    place: 'Ort',
+    date: 'Datum',
+    qualification: 'Abschluss',
+    period: 'Zeitraum',
+    grade: 'Note',
+  },
+};

@@ -1,0 +1,42 @@
+import { pt } from 'date-fns/locale/pt';
+import type { Translation } from './translation';
+
+export const portuguese: Translation = {
+  locale: pt,
+  datePattern: 'd MMM yyyy',
+  headings: {
+    objective: 'Objetivo',
+    experience: 'Experiência',
+    education: 'Formação',
+    projects: 'Projetos',
+    skills: 'Competências',
+    achievements: 'Conquistas',
+    languages: 'Idiomas',
+    hobbies: 'Interesses',
+    declaration: 'Declaração',
+    signature: 'Assinatura',
+    certifications: 'Certificações',
+    volunteering: 'Voluntariado',
+    publications: 'Publicações',
+    references: 'Referências',
+    custom: 'Informações adicionais',
+  },
+  proficiencies: { basic: 'básico', conversational: 'conversação', fluent: 'fluente', native: 'nativo' },
+  skillLevels: ['iniciante', 'básico', 'intermediário', 'avançado', 'especialista'],
+  labels: {
+    resume: 'Currículo',
+    coverLetter: 'Carta de apresentação',
+    present: 'presente',
+    expected: 'Previsto para',
+    personalDetails: 'Dados pessoais',
+    dateOfBirth: 'Data de nascimento',
+    dateOfBirthPrefix: 'Data de nascimento:',
+    nationality: 'Nacionalidade',
+    nationalityPrefix: 'Nacionalidade:',
+    place: 'Local',
+    date: 'Data',
+    qualification: 'Qualificação',
+    period: 'Período',
+    grade: 'Nota',
+  },
+};

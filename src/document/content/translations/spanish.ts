@@ -1,0 +1,42 @@
+import { es } from 'date-fns/locale/es';
+import type { Translation } from './translation';
+
+export const spanish: Translation = {
+  locale: es,
+  datePattern: 'd MMM yyyy',
+  headings: {
+    objective: 'Objetivo',
+    experience: 'Experiencia',
+    education: 'Formación',
+    projects: 'Proyectos',
+    skills: 'Habilidades',
+    achievements: 'Logros',
+    languages: 'Idiomas',
+    hobbies: 'Aficiones',
+    declaration: 'Declaración',
+    signature: 'Firma',
+    certifications: 'Certificaciones',
+    volunteering: 'Voluntariado',
+    publications: 'Publicaciones',
+    references: 'Referencias',
+    custom: 'Información adicional',
+  },
+  proficiencies: { basic: 'básico', conversational: 'intermedio', fluent: 'fluido', native: 'nativo' },
+  skillLevels: ['principiante', 'básico', 'intermedio', 'avanzado', 'experto'],
+  labels: {
+    resume: 'Currículum',
+    coverLetter: 'Carta de presentación',
+    present: 'actualidad',
+    expected: 'Previsto para',
+    personalDetails: 'Datos personales',
+    dateOfBirth: 'Fecha de nacimiento',
+    dateOfBirthPrefix: 'Fecha de nacimiento:',
+    nationality: 'Nacionalidad',
+    nationalityPrefix: 'Nacionalidad:',
+    place: 'Lugar',
+    date: 'Fecha',
+    qualification: 'Titulación',
+    period: 'Periodo',
+    grade: 'Nota',
+  },
+};
