@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { CoverLetter } from '../domain/coverLetter/coverLetterSchema';
+import { removeDraftsOfOwner } from './draftStore';
 
 interface CoverLetterState {
   coverLetters: CoverLetter[];
@@ -18,4 +19,5 @@ export function removeCoverLetter(coverLetterId: string): void {
   useCoverLetterStore.setState(({ coverLetters }) => ({
     coverLetters: coverLetters.filter(({ id }) => id !== coverLetterId),
   }));
+  removeDraftsOfOwner(coverLetterId);
 }

@@ -31,3 +31,10 @@ export function saveDraft(draftId: DraftId, values: DraftValues): void {
 export function removeDraft(draftId: DraftId): void {
   useDraftStore.setState(({ draftByKey }) => ({ draftByKey: omit(draftByKey, [buildDraftKey(draftId)]) }));
 }
+
+export function removeDraftsOfOwner(ownerId: string): void {
+  const keyPrefix = buildDraftKey({ ownerId, formName: '' });
+  const { draftByKey } = useDraftStore.getState();
+  const ownedKeys = Object.keys(draftByKey).filter((key) => key.startsWith(keyPrefix));
+  useDraftStore.setState({ draftByKey: omit(draftByKey, ownedKeys) });
+}

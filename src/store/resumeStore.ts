@@ -2,6 +2,7 @@ import { omit } from 'es-toolkit';
 import { produce } from 'immer';
 import { create } from 'zustand';
 import type { Resume } from '../domain/resume/resumeSchema';
+import { removeDraftsOfOwner } from './draftStore';
 
 interface ResumeState {
   resumeById: Record<string, Resume>;
@@ -26,4 +27,5 @@ export function updateResume(resumeId: string, updater: ResumeUpdater): void {
 
 export function removeResume(resumeId: string): void {
   useResumeStore.setState(({ resumeById }) => ({ resumeById: omit(resumeById, [resumeId]) }));
+  removeDraftsOfOwner(resumeId);
 }

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { getDefaultSettings } from '../../services/storage/getDefaultSettings';
+import { loadLibrary } from '../../services/storage/loadLibrary';
+import { startPersistence, stopPersistence } from '../../store/persistence';
+
+type LoadStatus = 'loading' | 'loaded' | 'failed';
+
+interface LibraryLoader {
+  loadStatus: LoadStatus;
+  retryLoad: () => void;
+}
+
+/** Loads the library into the stores and persists their changes until the component unmounts. */
+export function useLibraryLoader(): LibraryLoader {
+  const services = useServices();
+  const [loadStatus, setLoadStatus] = useState<LoadStatus>('loading');
+  const [retryCount, setRetryCount] = useState(0);
+
+  useEffect(() => {
+    let isCancelled = false;
+    loadLibrary(services, getDefaultSettings()).then(
+      (library) => {
+        if (isCancelled) return;
+        startPersistence(services, library);
+        setLoadStatus('loaded');
+      },
+      () => {
+        if (!isCancelled) setLoadStatus('failed');
+      },
+    );
+    return () => {
+      isCancelled = true;
+      stopPersistence();
+    };
+  }, [services, retryCount]);
+
+  return { loadStatus, retryLoad: () => setRetryCount(retryCount + 1) };
+}
