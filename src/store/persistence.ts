@@ -1,8 +1,8 @@
 import debounce from 'es-toolkit/compat/debounce';
+import { describeWriteFailure } from '../services/storage/describeWriteFailure';
 import type { StorageServices } from '../services/storage/documentStorage';
 import type { Library } from '../services/storage/library';
 import { LibraryWriter } from '../services/storage/LibraryWriter';
-import { StorageFullError } from '../services/StorageFullError';
 import { getLibrary, setLibrary, subscribeToLibrary } from './libraryState';
 import { useSaveStatusStore } from './saveStatusStore';
 import { dismissSnackbar, setPersistentSnackbar } from './snackbarStore';
@@ -23,10 +23,7 @@ function clearWriteFailure(writer: LibraryWriter): void {
 function showWriteFailure(error: unknown): void {
   useSaveStatusStore.setState({ saveStatus: 'failed' });
   setPersistentSnackbar({
-    text:
-      error instanceof StorageFullError
-        ? 'Storage is full. Free up space to save your changes.'
-        : 'Could not save your changes.',
+    text: describeWriteFailure(error, 'save your changes'),
     action: { label: 'Retry', onPress: flushPendingWrites },
   });
 }

@@ -1,6 +1,6 @@
 import { difference, Mutex, partition } from 'es-toolkit';
 import { deleteImages } from '../images/imageFiles';
-import { diffLibraries } from './diffLibraries';
+import { diffLibraries, type DroppedImage } from './diffLibraries';
 import {
   copyUnreadableDocument,
   removeDocument,
@@ -15,7 +15,7 @@ import { RECOVERY_DIRECTORY } from './recoveryCopies';
 import { DRAFT_KEY_PREFIX } from './storageKeys';
 
 /** Access to the library in memory. */
-export interface LibraryState {
+interface LibraryState {
   getLibrary: () => Library;
   setLibrary: (library: Library) => void;
 }
@@ -26,7 +26,7 @@ type PendingWrite = [key: string, document: object | null];
 export class LibraryWriter {
   private readonly mutex = new Mutex();
   private readonly pendingDocumentByKey = new Map<string, object | null>();
-  private droppedImagePaths: string[] = [];
+  private droppedImages: DroppedImage[] = [];
   private queuedLibrary: Library;
 
   constructor(
@@ -43,15 +43,15 @@ export class LibraryWriter {
   /** Queues a write for each document that changed since the previous call. */
   queueChanges(): void {
     const library = this.state.getLibrary();
-    const { documentByKey, droppedImagePaths } = diffLibraries(this.queuedLibrary, library);
+    const { documentByKey, droppedImages } = diffLibraries(this.queuedLibrary, library);
     this.queuedLibrary = library;
     documentByKey.forEach((document, key) => this.pendingDocumentByKey.set(key, document));
-    this.droppedImagePaths.push(...droppedImagePaths);
+    this.droppedImages.push(...droppedImages);
   }
 
   discardPendingWrites(): void {
     this.pendingDocumentByKey.clear();
-    this.droppedImagePaths = [];
+    this.droppedImages = [];
   }
 
   /** Performs the queued writes. Rejects when one fails; that write stays queued. */
@@ -62,9 +62,12 @@ export class LibraryWriter {
         [...this.pendingDocumentByKey],
         ([key, document]) => key.startsWith(DRAFT_KEY_PREFIX) && document === null,
       );
-      await this.performWrites(otherWrites);
-      await this.performWrites(draftRemovals);
-      if (!this.hasPendingWrites()) await this.deleteDroppedImages();
+      try {
+        await this.performWrites(otherWrites);
+        await this.performWrites(draftRemovals);
+      } finally {
+        await this.deleteDroppedImages();
+      }
     });
   }
 
@@ -124,11 +127,18 @@ export class LibraryWriter {
     if (this.pendingDocumentByKey.get(key) === document) this.pendingDocumentByKey.delete(key);
   }
 
+  /** Deletes each dropped image that neither the library nor a stored document still refers to. */
   private async deleteDroppedImages(): Promise<void> {
     const usedPaths = Object.values(this.queuedLibrary.resumeById).flatMap(listImagePaths);
-    const droppedPathCount = this.droppedImagePaths.length;
-    await deleteImages(this.services, difference(this.droppedImagePaths, usedPaths));
-    this.droppedImagePaths.splice(0, droppedPathCount);
+    const [retainedImages, releasedImages] = partition(this.droppedImages, ({ key }) =>
+      this.pendingDocumentByKey.has(key),
+    );
+    const getPath = ({ path }: DroppedImage): string => path;
+    await deleteImages(
+      this.services,
+      difference(releasedImages.map(getPath), [...usedPaths, ...retainedImages.map(getPath)]),
+    );
+    this.droppedImages = difference(this.droppedImages, releasedImages);
   }
 
   private findUnreadableDocument(key: string): UnreadableDocument | undefined {

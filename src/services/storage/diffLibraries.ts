@@ -4,10 +4,16 @@ import { listImagePaths } from './imagePaths';
 import type { Library } from './library';
 import { DRAFT_KEY_PREFIX, RESUME_KEY_PREFIX } from './storageKeys';
 
-export interface LibraryChanges {
+/** An image that the document under `key` no longer refers to. */
+export interface DroppedImage {
+  key: string;
+  path: string;
+}
+
+interface LibraryChanges {
   /** The new document of each changed key, or `null` for a removed key. */
   documentByKey: Map<string, object | null>;
-  droppedImagePaths: string[];
+  droppedImages: DroppedImage[];
 }
 
 function listChangedKeys(previous: Record<string, object>, next: Record<string, object>): string[] {
@@ -20,14 +26,16 @@ export function diffLibraries(previous: Library, next: Library): LibraryChanges 
   const schemaVersion = SCHEMA_VERSION;
   const { resumeById, draftByKey, coverLetters, settings, exportCount } = next;
   const documentByKey = new Map<string, object | null>();
-  const droppedImagePaths: string[] = [];
+  const droppedImages: DroppedImage[] = [];
 
   for (const resumeId of listChangedKeys(previous.resumeById, resumeById)) {
     const previousResume = previous.resumeById[resumeId];
     const resume = resumeById[resumeId];
-    documentByKey.set(RESUME_KEY_PREFIX + resumeId, resume ?? null);
+    const key = RESUME_KEY_PREFIX + resumeId;
+    documentByKey.set(key, resume ?? null);
     if (!previousResume) continue;
-    droppedImagePaths.push(...difference(listImagePaths(previousResume), resume ? listImagePaths(resume) : []));
+    const droppedPaths = difference(listImagePaths(previousResume), resume ? listImagePaths(resume) : []);
+    droppedImages.push(...droppedPaths.map((path) => ({ key, path })));
   }
   for (const draftKey of listChangedKeys(previous.draftByKey, draftByKey)) {
     const values = draftByKey[draftKey];
@@ -37,5 +45,5 @@ export function diffLibraries(previous: Library, next: Library): LibraryChanges 
   if (exportCount !== previous.exportCount) documentByKey.set('exportCount', { schemaVersion, exportCount });
   if (settings !== previous.settings) documentByKey.set('settings', settings);
 
-  return { documentByKey, droppedImagePaths };
+  return { documentByKey, droppedImages };
 }

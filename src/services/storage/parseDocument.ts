@@ -11,8 +11,7 @@ import { DRAFT_KEY_PREFIX, RESUME_KEY_PREFIX } from './storageKeys';
 const versionedSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION) });
 const exportCountDocumentSchema = versionedSchema.extend({ exportCount: z.int().min(0) });
 const draftDocumentSchema = versionedSchema.extend({ values: z.record(z.string(), z.unknown()) });
-
-export const coverLettersDocumentSchema = versionedSchema.extend({ coverLetters: z.array(coverLetterSchema) });
+const coverLettersDocumentSchema = versionedSchema.extend({ coverLetters: z.array(coverLetterSchema) });
 
 /** Returns the part of the library that `content` holds, or `undefined` when it is not valid under `key`. */
 export function parseDocument(key: string, content: string): Partial<Library> | undefined {

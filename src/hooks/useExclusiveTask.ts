@@ -1,0 +1,29 @@
+import { useRef, useState } from 'react';
+import { showSnackbar } from '../store/snackbarStore';
+
+interface ExclusiveTask {
+  isRunning: boolean;
+  runTask: (task: () => Promise<void>) => Promise<void>;
+}
+
+/** Runs one task at a time, so a double tap starts nothing twice, and shows a failure in a snackbar. */
+export function useExclusiveTask(describeFailure: (error: unknown) => string): ExclusiveTask {
+  const [isRunning, setIsRunning] = useState(false);
+  const isRunningRef = useRef(false);
+
+  async function runTask(task: () => Promise<void>): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await task();
+    } catch (error) {
+      showSnackbar(describeFailure(error));
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { isRunning, runTask };
+}

@@ -1,0 +1,19 @@
+import { useCallback } from 'react';
+import type { Resume } from '../domain/resume/resumeSchema';
+import { useAsyncValue } from './useAsyncValue';
+import { useServices } from './useServices';
+
+function useIsFileMissing(path: string | null): boolean {
+  const { documentFiles } = useServices();
+  const isFileMissing = useCallback(
+    async () => path !== null && !(await documentFiles.hasFile(path)),
+    [documentFiles, path],
+  );
+  const { value, isLoading } = useAsyncValue(isFileMissing);
+  return !isLoading && value === true;
+}
+
+/** Reports each image that `resume` refers to although its file does not exist. */
+export function useMissingImages({ personal }: Resume): { photo: boolean; signature: boolean } {
+  return { photo: useIsFileMissing(personal.photoUri), signature: useIsFileMissing(personal.signatureUri) };
+}
