@@ -37,7 +37,11 @@ module.exports = {
     createNativeProject('ios'),
     createNativeProject('android'),
     createNodeProject('pdf', ['<rootDir>/tests/pdf/**/*.test.ts']),
-    createNodeProject('browser', ['<rootDir>/tests/browser/**/*.test.ts']),
+    {
+      ...createNodeProject('browser', ['<rootDir>/tests/browser/**/*.test.ts']),
+      globalSetup: '<rootDir>/tests/support/browser/globalSetup.ts',
+      globalTeardown: '<rootDir>/tests/support/browser/globalTeardown.ts',
+    },
     createNodeProject('webkit', ['<rootDir>/tests/webkit/**/*.test.ts']),
   ],
 };

@@ -10,7 +10,7 @@ import { createFakeLayoutEngine } from './layoutEngine.fake';
 import { createFakeMailComposer, type FakeMailComposer } from './mailComposer.fake';
 import { createFakePdfPrinter, type FakePdfPrinter } from './pdfPrinter.fake';
 import { createFakeShareSheet, type FakeShareSheet } from './shareSheet.fake';
-import { createStandInModes, type StandInModes } from './standInModes';
+import { createStandInModes, simulateMode, type StandInModes } from './standInModes';
 import { FakeBannerView, FakeDatePicker, FakeHtmlView } from './views.fake';
 
 export interface FakeServices extends Services {
@@ -34,6 +34,7 @@ export interface FakeServices extends Services {
 export function createFakeServices(initialModes: Partial<StandInModes> = {}): FakeServices {
   const modes = createStandInModes(initialModes);
   const disk: FakeDisk = new Map();
+  const layoutEngine = createFakeLayoutEngine();
   const systemSettings = {
     openCount: 0,
     async openSettings(): Promise<void> {
@@ -49,7 +50,12 @@ export function createFakeServices(initialModes: Partial<StandInModes> = {}): Fa
     fontLoader: { loadFontBase64: async (fileName) => btoa(fileName) },
     imagePicker: createFakeImagePicker(modes, disk),
     imageProcessor: createFakeImageProcessor(modes, disk),
-    layoutEngine: createFakeLayoutEngine(),
+    layoutEngine: {
+      async measureBlocks(request) {
+        await simulateMode(modes.layoutEngine, 'measureBlocks');
+        return layoutEngine.measureBlocks(request);
+      },
+    },
     pdfPrinter: createFakePdfPrinter(modes, disk),
     shareSheet: createFakeShareSheet(modes, disk),
     fileDialogs: createFakeFileDialogs(modes, disk),

@@ -1,0 +1,1 @@
+export const PRINT_ENDPOINT_PATH = '/__print';

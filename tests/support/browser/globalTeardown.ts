@@ -1,0 +1,3 @@
+export default async function tearDownPreviewServer(): Promise<void> {
+  await globalThis.previewServer?.close();
+}
