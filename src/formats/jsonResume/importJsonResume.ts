@@ -35,8 +35,7 @@ export function importJsonResume(
   const listSections = readListSections(root, creationContext.createId);
   const keyedSections = readCustomSections(root, creationContext.createId);
   const customSections = keyedSections.map(({ section }) => section);
-  const content = { personal, ...listSections, customSections };
-  if (Object.values(content).every(isEmptyValue)) {
+  if (Object.values({ ...personal, ...listSections, customSections }).every(isEmptyValue)) {
     throw new ImportError('This file is not a JSON Resume: it has no name, jobs, education or other resume content.');
   }
 
@@ -45,7 +44,8 @@ export function importJsonResume(
     emptyResume.sectionOrder,
     customSections.map(({ id }) => id),
   );
-  const resume = applyMeta({ ...emptyResume, ...content, sectionOrder }, root, keyedSections);
+  const content = { personal, ...listSections, customSections, sectionOrder };
+  const resume = applyMeta({ ...emptyResume, ...content }, root, keyedSections);
   root.reportUnreadFields();
   reportExceededLimits(resume, notes);
   return { resume, notes: notes.getNotes() };
