@@ -21,6 +21,9 @@ function findChromium(): string {
 
 /** Launches the installed Chromium, headless. The caller closes it. */
 export async function launchChromium(): Promise<Browser> {
-  // Hinting rounds glyph advances on Linux, which phones do not do.
-  return chromium.launch({ executablePath: findChromium(), args: ['--font-render-hinting=none'] });
+  // Phones neither round glyph advances by hinting nor antialias text in color.
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--font-render-hinting=none', '--disable-lcd-text'],
+  });
 }

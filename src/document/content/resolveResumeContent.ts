@@ -3,6 +3,7 @@ import type { MovableSectionId, SectionId } from '../../domain/resume/sectionIds
 import type { Settings } from '../../domain/settings';
 import { cleanText } from './cleanText';
 import type { FormatContext } from './formatDates';
+import { getDocumentTitle } from './getDocumentTitle';
 import { getSectionHeading, getSectionTopic } from './getSectionHeading';
 import { getTranslation } from './getTranslation';
 import { resolveContacts } from './resolveContacts';
@@ -27,21 +28,16 @@ function mergeAdjacentSignature(sections: ContentSection[]): ContentSection[] {
     .map((section) => (section === declaration ? { ...declaration, signature: signatureSection.signature } : section));
 }
 
-export function buildDocumentTitle(fullName: string, documentType: string): string {
-  return fullName ? `${fullName} – ${documentType}` : documentType;
-}
-
 /** Applies order, hiding, headings, date format and document language. `now` decides which degrees are expected. */
 export function resolveResumeContent(resume: Resume, settings: Settings, now: Date): ResumeContent {
   const translation = getTranslation(resume.documentLanguage);
   const context = { translation, dateFormat: settings.dateFormat, now };
   const isVisible = (sectionId: SectionId): boolean => !resume.hiddenSections.includes(sectionId);
   const sections = resume.sectionOrder.filter(isVisible).flatMap((id) => resolveSection(resume, id, context) ?? []);
-  const fullName = cleanText(resume.personal.fullName);
   return {
     language: resume.documentLanguage,
-    title: buildDocumentTitle(fullName, translation.labels.resume),
-    fullName,
+    title: getDocumentTitle(resume, 'resume'),
+    fullName: cleanText(resume.personal.fullName),
     headline: isVisible('headline') ? cleanText(resume.personal.headline) : '',
     photoUri: isVisible('photo') ? resume.personal.photoUri : null,
     contacts: resolveContacts(resume.personal, translation),

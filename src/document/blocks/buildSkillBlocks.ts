@@ -1,0 +1,27 @@
+import { chunk } from 'es-toolkit';
+import type { RatedSkill, SkillGroup } from '../content/resumeContent';
+import { html, type Html } from '../markup/html';
+import { renderField } from '../markup/renderText';
+import type { Block } from './block';
+
+/** Puts each group's name, if it has one, above the blocks that `buildBlocks` makes of its skills. */
+export function buildSkillGroupBlocks(groups: SkillGroup[], buildBlocks: (skills: RatedSkill[]) => Block[]): Block[] {
+  return groups.flatMap(({ name, skills }): Block[] => {
+    const content = renderField('group-name', name);
+    if (!content) return buildBlocks(skills);
+    return [{ className: 'skill-group', gap: 'entry', content, keepWithNext: true }, ...buildBlocks(skills)];
+  });
+}
+
+export function buildSkillGridBlocks(
+  groups: SkillGroup[],
+  columnCount: number,
+  renderSkill: (skill: RatedSkill) => Html,
+): Block[] {
+  const buildRowBlock = (skills: RatedSkill[]): Block => ({
+    className: 'skill-row',
+    gap: 'line',
+    content: html`<div class="skill-grid" style="--column-count: ${columnCount}">${skills.map(renderSkill)}</div>`,
+  });
+  return buildSkillGroupBlocks(groups, (skills) => chunk(skills, columnCount).map(buildRowBlock));
+}

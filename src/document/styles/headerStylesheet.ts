@@ -1,0 +1,55 @@
+import { css, type StylesheetFactory } from './css';
+
+export const createHeaderStylesheet: StylesheetFactory = (setType) => css`
+  .header {
+    text-align: left;
+  }
+
+  .name {
+    color: var(--title-color);
+    font-weight: 600;
+  }
+
+  .headline {
+    ${setType(12, 16.5)};
+    color: var(--accent);
+  }
+
+  .photo {
+    display: block;
+    object-fit: cover;
+  }
+
+  .contacts {
+    ${setType(9)};
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 5mm;
+  }
+
+  .contact-pair {
+    display: flex;
+    flex-direction: column;
+  }
+
+  .contact-line {
+    width: 100%;
+  }
+
+  .contact {
+    display: inline-block;
+  }
+
+  .icon-contact {
+    display: flex;
+    align-items: baseline;
+    gap: 0.55em;
+  }
+
+  .icon-contact .icon {
+    width: 1.08em;
+    height: 1.08em;
+    color: var(--accent);
+    transform: translateY(0.19em);
+  }
+`;

@@ -1,0 +1,56 @@
+import { css, type StylesheetFactory } from '../../styles/css';
+
+export const createStylesheet: StylesheetFactory = (setType) => css`
+  .page {
+    --heading-rule-color: var(--accent);
+    font-family: var(--sprout-sans), sans-serif;
+    word-spacing: 0.05em;
+  }
+
+  .header {
+    display: flex;
+    align-items: flex-end;
+    gap: 6mm;
+    padding-bottom: 10px;
+    border-bottom: 4px solid var(--accent);
+  }
+
+  .identity {
+    flex: 1;
+    min-width: 0;
+  }
+
+  .name {
+    ${setType(24, 27)};
+  }
+
+  .headline {
+    ${setType(11, 14.25)};
+    font-weight: 600;
+  }
+
+  .contacts {
+    ${setType(9, 12)};
+    display: block;
+    max-width: 58%;
+    text-align: right;
+  }
+
+  .heading {
+    ${setType(9.5, 13.5)};
+    gap: 2.5mm;
+  }
+
+  .title {
+    ${setType(10)};
+  }
+
+  .subtitle {
+    color: var(--accent);
+  }
+
+  .signature-image {
+    height: 8mm;
+    margin-bottom: 0;
+  }
+`;

@@ -1,0 +1,76 @@
+import { css, type StylesheetFactory } from '../../styles/css';
+
+export const createStylesheet: StylesheetFactory = (setType) => css`
+  .page {
+    --indent: 36mm;
+    font-family: var(--sprout-serif), serif;
+  }
+
+  .contacts,
+  .heading,
+  .row-aside,
+  .entry-link,
+  .signature-line {
+    font-family: var(--sprout-sans), sans-serif;
+    word-spacing: 0.05em;
+  }
+
+  .identity {
+    padding-bottom: 24px;
+    border-bottom: 2px solid var(--title-color);
+  }
+
+  .name {
+    ${setType(44, 49.5)};
+    font-weight: 300;
+    letter-spacing: -0.02em;
+  }
+
+  .headline {
+    ${setType(14, 19.5)};
+  }
+
+  .headline,
+  .subtitle {
+    font-style: italic;
+  }
+
+  .contacts {
+    ${setType(9.5)};
+    column-gap: 4mm;
+    margin: 11px 0 0 var(--indent);
+  }
+
+  .contact-pair {
+    min-width: calc((100% - 8.1mm) / 3);
+  }
+
+  .main .block {
+    padding-left: var(--indent);
+  }
+
+  .main .heading-block {
+    padding-left: 0;
+  }
+
+  .heading {
+    ${setType(9.5)};
+  }
+
+  .topic-objective .paragraph {
+    ${setType(11.5, 16.5)};
+    color: var(--title-color);
+  }
+
+  .achievement .bullet {
+    padding: 0;
+  }
+
+  .achievement .marker {
+    display: none;
+  }
+
+  .skill-grid {
+    column-gap: 4mm;
+  }
+`;

@@ -1,0 +1,24 @@
+import { classicTemplate } from './classic/classicTemplate';
+import { compactTemplate } from './compact/compactTemplate';
+import { executiveTemplate } from './executive/executiveTemplate';
+import { fresherTemplate } from './fresher/fresherTemplate';
+import { internTemplate } from './intern/internTemplate';
+import { modernTemplate } from './modern/modernTemplate';
+import { twoColumnTemplate } from './twoColumn/twoColumnTemplate';
+import type { Template } from './template';
+
+/** Every template, in the order in which the app offers them. */
+export const TEMPLATES: readonly Template[] = [
+  classicTemplate,
+  modernTemplate,
+  compactTemplate,
+  fresherTemplate,
+  internTemplate,
+  executiveTemplate,
+  twoColumnTemplate,
+];
+
+/** An unknown `templateId`, as a backup from a newer version can hold, gives the classic template. */
+export function getTemplate(templateId: string): Template {
+  return TEMPLATES.find(({ id }) => id === templateId) ?? classicTemplate;
+}
