@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+
+interface EmptyStateProps extends PropsWithChildren {
+  notice?: ReactNode;
+  illustration: ReactNode;
+  title: string;
+  text: string;
+}
+
+/** Fills a screen with an illustration and an explanation. `children` are its buttons. */
+export function EmptyState({ notice, illustration, title, text, children }: EmptyStateProps): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      {notice}
+      <View aria-hidden style={styles.illustration}>
+        {illustration}
+      </View>
+      <AppText role="heading" variant="headlineSmall" style={styles.centered}>
+        {title}
+      </AppText>
+      <AppText variant="bodyLarge" color="onSurfaceVariant" style={styles.centered}>
+        {text}
+      </AppText>
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xxl,
+    paddingVertical: SPACING.lg,
+  },
+  illustration: { alignItems: 'center', marginBottom: SPACING.md },
+  centered: { textAlign: 'center' },
+  actions: { gap: SPACING.md, marginTop: SPACING.md },
+});

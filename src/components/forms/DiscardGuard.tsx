@@ -1,0 +1,37 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { ConfirmDialog } from '../overlays/ConfirmDialog';
+
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  onDiscard?: () => void;
+}
+
+/** Asks before a screen with unsaved changes closes, by its button, Android Back or the iOS back gesture. */
+export function DiscardGuard({ hasChanges, onDiscard }: DiscardGuardProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmDialog
+      icon="pencil-off-outline"
+      title="Discard changes?"
+      message="What you changed here has not been saved."
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      onClose={() => setBlockedAction(null)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
+    />
+  );
+}

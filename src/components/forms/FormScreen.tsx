@@ -1,0 +1,77 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useFormState, type FieldPath, type FieldValues } from 'react-hook-form';
+import { playHaptic } from '../../services/playHaptic';
+import type { DraftId } from '../../store/draftStore';
+import { AppHeader } from '../layout/AppHeader';
+import { HeaderButton } from '../layout/HeaderButton';
+import { Screen } from '../layout/Screen';
+import { navigateBack } from '../navigateBack';
+import { DiscardGuard } from './DiscardGuard';
+import { FormScrollView } from './FormScrollView';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
+import { useFormDraft } from './useFormDraft';
+import type { SchemaForm } from './useSchemaForm';
+
+interface FormScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
+  title: string;
+  form: SchemaForm<Values, Output>;
+  draftId: DraftId;
+  /** Called once with valid values. The screen then closes. */
+  onSave: (output: Output) => void;
+  footer?: ReactNode;
+  keyboardToolbarHeight?: number;
+}
+
+/** A form with Save in its header, a stored draft and a discard question. `?focus=` names its initial field. */
+export function FormScreen<Values extends FieldValues, Output>({
+  title,
+  form,
+  draftId,
+  onSave,
+  footer,
+  keyboardToolbarHeight,
+  children,
+}: FormScreenProps<Values, Output>): ReactNode {
+  const { focus: initialFieldName } = useLocalSearchParams<{ focus?: FieldPath<Values> }>();
+  const { isDirty } = useFormState({ control: form.control });
+  const { isRestored, discardDraft, closeDraft } = useFormDraft(form, draftId);
+  // Only the first submission is kept, so a double tap on Save saves once.
+  const [submission, setSubmission] = useState<{ output: Output }>();
+  const { setFocus } = form;
+
+  const handleSubmit = form.handleSubmit(
+    (output) => setSubmission((firstSubmission) => firstSubmission ?? { output }),
+    () => playHaptic('error'),
+  );
+
+  const saveAndClose = useEffectEvent((output: Output) => {
+    onSave(output);
+    closeDraft();
+    navigateBack();
+  });
+
+  // Closing waits for the render that releases the discard guard.
+  useEffect(() => {
+    if (submission) saveAndClose(submission.output);
+  }, [submission]);
+
+  useEffect(() => {
+    if (initialFieldName) setFocus(initialFieldName);
+  }, [initialFieldName, setFocus]);
+
+  const header = (
+    <AppHeader leading="close" title={title}>
+      <HeaderButton label="Save" onPress={handleSubmit} />
+    </AppHeader>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <FormScrollView keyboardToolbarHeight={keyboardToolbarHeight}>
+        {isRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
+        {children}
+      </FormScrollView>
+      <DiscardGuard hasChanges={isDirty && !submission} onDiscard={closeDraft} />
+    </Screen>
+  );
+}

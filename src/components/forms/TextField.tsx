@@ -1,0 +1,92 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { SPACING } from '../../theme/tokens';
+import { TYPE_SCALE } from '../../theme/typography';
+import { FieldFooter } from './FieldFooter';
+import { FIELD_HEIGHT, FieldOutline } from './FieldOutline';
+
+const COUNTER_THRESHOLD_RATIO = 0.8;
+const LINE_HEIGHT = 22;
+
+export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  value: string;
+  isRequired?: boolean;
+  helperText?: string;
+  errorMessage?: string;
+  /** Shown in the counter. Longer text is never cut. */
+  characterLimit?: number;
+  /** A multiline field always has a counter; a single-line field otherwise shows it only near the limit. */
+  isCounterAlwaysVisible?: boolean;
+  /** The initial height of a multiline field. */
+  minLineCount?: number;
+}
+
+export function TextField({
+  label,
+  isRequired,
+  helperText,
+  errorMessage,
+  characterLimit,
+  isCounterAlwaysVisible,
+  minLineCount = 1,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors, dark: isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const { length } = inputProps.value;
+  const hasCounter =
+    characterLimit !== undefined &&
+    (isCounterAlwaysVisible || inputProps.multiline || length >= characterLimit * COUNTER_THRESHOLD_RATIO);
+  const minHeight = FIELD_HEIGHT + (minLineCount - 1) * LINE_HEIGHT;
+
+  return (
+    <View>
+      <FieldOutline
+        label={isRequired ? `${label} *` : label}
+        isFocused={isFocused}
+        hasError={errorMessage !== undefined}
+      >
+        <TextInput
+          aria-label={label}
+          accessibilityHint={errorMessage ?? (isRequired ? 'Required' : helperText)}
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          // A multiline field grows, so that the enclosing view does the scrolling.
+          scrollEnabled={!inputProps.multiline}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, { minHeight, color: colors.onSurface }]}
+        />
+      </FieldOutline>
+      <FieldFooter
+        errorMessage={errorMessage}
+        helperText={helperText}
+        counter={hasCounter ? { length, limit: characterLimit } : undefined}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // No line height: iOS would shift a single line off center.
+  input: {
+    fontFamily: TYPE_SCALE.bodyLarge.fontFamily,
+    fontSize: TYPE_SCALE.bodyLarge.fontSize,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  multilineInput: { lineHeight: LINE_HEIGHT, paddingTop: 17, paddingBottom: 17, textAlignVertical: 'top' },
+});

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import type { z } from 'zod';
+import { playHaptic } from '../../services/playHaptic';
+import { AppButton } from '../controls/AppButton';
+import { TextField, type TextFieldProps } from '../forms/TextField';
+import { AppDialog } from './AppDialog';
+
+interface TextPromptDialogProps extends Pick<
+  TextFieldProps,
+  'label' | 'placeholder' | 'helperText' | 'characterLimit'
+> {
+  title: string;
+  initialText: string;
+  schema: z.ZodType<string, string>;
+  onSave: (text: string) => void;
+  onClose: () => void;
+}
+
+/** Edits one line of text. */
+export function TextPromptDialog({
+  title,
+  initialText,
+  schema,
+  onSave,
+  onClose,
+  ...fieldProps
+}: TextPromptDialogProps): ReactNode {
+  const [text, setText] = useState(initialText);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const result = schema.safeParse(text);
+
+  function handleSave(): void {
+    setIsSubmitted(true);
+    if (!result.success) return playHaptic('error');
+    onClose();
+    onSave(result.data);
+  }
+
+  const actions = (
+    <>
+      <AppButton variant="text" label="Cancel" onPress={onClose} />
+      <AppButton label="Save" onPress={handleSave} />
+    </>
+  );
+  return (
+    <AppDialog title={title} actions={actions} onClose={onClose}>
+      <TextField
+        {...fieldProps}
+        autoFocus
+        selectTextOnFocus
+        isCounterAlwaysVisible
+        value={text}
+        errorMessage={isSubmitted ? result.error?.issues[0]?.message : undefined}
+        onChangeText={setText}
+        onSubmitEditing={handleSave}
+      />
+    </AppDialog>
+  );
+}
