@@ -1,0 +1,1 @@
+export { ResumesScreen as default } from '../../src/screens/resumes/ResumesScreen';

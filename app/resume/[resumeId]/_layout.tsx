@@ -1,0 +1,1 @@
+export { ResumeLayout as default } from '../../../src/screens/navigation/ResumeLayout';

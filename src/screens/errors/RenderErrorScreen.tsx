@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { AppButton } from '../../components/controls/AppButton';
+import { EmptyState } from '../../components/EmptyState';
+import { AppHeader } from '../../components/layout/AppHeader';
+import { Screen } from '../../components/layout/Screen';
+import { BadgedPageIllustration } from '../../components/pages/BadgedPageIllustration';
+
+export function RenderErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+  return (
+    <Screen header={<AppHeader title="Hireleaf" />}>
+      <EmptyState
+        illustration={<BadgedPageIllustration icon="alert-outline" tone="error" />}
+        title="Something went wrong"
+        text="This screen could not be shown. Your resumes and letters are still on this phone."
+      >
+        <AppButton icon="refresh" label="Try again" onPress={onRetry} />
+      </EmptyState>
+    </Screen>
+  );
+}

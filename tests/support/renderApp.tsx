@@ -1,0 +1,77 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { createFakeServices, type FakeServices } from '../../dev/services.fake';
+import type { CoverLetter } from '../../src/domain/coverLetter/coverLetterSchema';
+import type { Resume } from '../../src/domain/resume/resumeSchema';
+import { SCHEMA_VERSION } from '../../src/domain/schemaVersion';
+import type { Settings } from '../../src/domain/settings';
+import { ServicesContext } from '../../src/hooks/useServices';
+import { useSnackbarStore } from '../../src/store/snackbarStore';
+
+const WRITE_DEBOUNCE_MS = 500;
+
+interface RenderAppOptions {
+  url?: string;
+  resumes?: Resume[];
+  coverLetters?: CoverLetter[];
+  settings?: Settings;
+  services?: FakeServices;
+}
+
+/** Stores the given documents and launches the app at `url` through its real routes, with fake timers. */
+export async function renderApp({
+  url = '/',
+  resumes = [],
+  coverLetters,
+  settings,
+  services = createFakeServices(),
+}: RenderAppOptions = {}) {
+  const { entries } = services.keyValueStore;
+  for (const resume of resumes) entries.set(`resume:${resume.id}`, JSON.stringify(resume));
+  if (coverLetters) entries.set('coverLetters', JSON.stringify({ schemaVersion: SCHEMA_VERSION, coverLetters }));
+  if (settings) entries.set('settings', JSON.stringify(settings));
+  useSnackbarStore.setState(useSnackbarStore.getInitialState());
+
+  renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await advanceTime(0);
+  return services;
+}
+
+/** Terminates the app without flushing pending writes, then launches it again on the same storage. */
+export function restartApp(services: FakeServices, url = '/') {
+  screen.unmount();
+  return renderApp({ services, url });
+}
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function waitForWrites() {
+  return advanceTime(WRITE_DEBOUNCE_MS);
+}
+
+export async function readStoredResume(services: FakeServices, resumeId: string): Promise<Resume> {
+  await waitForWrites();
+  return JSON.parse(services.keyValueStore.entries.get(`resume:${resumeId}`) ?? 'null');
+}
+
+/** Presses the control with this role and accessible name, and lets the promises that it starts settle. */
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+/** Replaces the text of the field with this label, then leaves the field. */
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'blur');
+  await advanceTime(0);
+}
