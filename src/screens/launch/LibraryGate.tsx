@@ -24,6 +24,7 @@ export function LibraryGate({ children }: PropsWithChildren): ReactNode {
     return () => subscription.remove();
   }, []);
 
-  if (loadStatus === 'failed') return <LoadErrorScreen onRetry={retryLoad} />;
-  return loadStatus === 'loaded' ? children : null;
+  if (loadStatus === 'loading') return null;
+  if (loadStatus === 'loaded') return children;
+  return <LoadErrorScreen isRetrying={loadStatus === 'retrying'} onRetry={retryLoad} />;
 }

@@ -4,7 +4,7 @@ import { getDefaultSettings } from '../../services/storage/getDefaultSettings';
 import { loadLibrary } from '../../services/storage/loadLibrary';
 import { startPersistence, stopPersistence } from '../../store/persistence';
 
-type LoadStatus = 'loading' | 'loaded' | 'failed';
+type LoadStatus = 'loading' | 'loaded' | 'failed' | 'retrying';
 
 interface LibraryLoader {
   loadStatus: LoadStatus;
@@ -35,5 +35,10 @@ export function useLibraryLoader(): LibraryLoader {
     };
   }, [services, retryCount]);
 
-  return { loadStatus, retryLoad: () => setRetryCount(retryCount + 1) };
+  function retryLoad(): void {
+    setLoadStatus('retrying');
+    setRetryCount(retryCount + 1);
+  }
+
+  return { loadStatus, retryLoad };
 }

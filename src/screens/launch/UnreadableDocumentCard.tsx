@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { AppButton } from '../../components/controls/AppButton';
+import { NoticeCard } from '../../components/NoticeCard';
+import { ActionSheet } from '../../components/overlays/ActionSheet';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useServices } from '../../hooks/useServices';
+import { writeExportFile } from '../../services/exports/writeExportFile';
+import { describeWriteFailure } from '../../services/storage/describeWriteFailure';
+import { getDefaultSettings } from '../../services/storage/getDefaultSettings';
+import type { UnreadableDocument } from '../../services/storage/library';
+import { loadLibrary } from '../../services/storage/loadLibrary';
+import { flushPendingWrites, getLibraryWriter, startPersistence } from '../../store/persistence';
+import { useFileExport } from '../settings/useFileExport';
+import { describeUnreadableDocument } from './describeUnreadableDocument';
+
+export function UnreadableDocumentCard({ document }: { document: UnreadableDocument }): ReactNode {
+  const services = useServices();
+  const [overlay, setOverlay] = useState<'export' | 'delete' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+  const { runTask } = useExclusiveTask(() => 'This phone’s storage did not respond. Try again.');
+  const { isExporting, exportActions } = useFileExport(
+    () =>
+      writeExportFile(services, {
+        fileName: 'Hireleaf_Unreadable_Data.json',
+        mimeType: 'application/json',
+        content: document.content ?? '',
+      }),
+    (error) => describeWriteFailure(error, 'export the data'),
+  );
+
+  async function reloadLibrary(): Promise<void> {
+    if (await flushPendingWrites()) startPersistence(services, await loadLibrary(services, getDefaultSettings()));
+  }
+
+  return (
+    <NoticeCard tone="warning" icon="file-alert-outline" {...describeUnreadableDocument(document)}>
+      <AppButton
+        variant="destructiveText"
+        label="Delete"
+        accessibilityLabel="Delete unreadable data"
+        onPress={() => setOverlay('delete')}
+      />
+      {document.content === null ? (
+        <AppButton variant="text" label="Retry" onPress={() => runTask(reloadLibrary)} />
+      ) : (
+        <AppButton
+          variant="text"
+          label="Export"
+          accessibilityLabel="Export unreadable data"
+          isBusy={isExporting}
+          onPress={() => setOverlay('export')}
+        />
+      )}
+      {overlay === 'export' && (
+        <ActionSheet
+          title="Export the data"
+          subtitle="A text file with the data exactly as it is stored."
+          actions={exportActions}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'delete' && (
+        <ConfirmDialog
+          title="Delete the unreadable data?"
+          message="Everything that you can see in the app stays. This cannot be undone."
+          confirmLabel="Delete"
+          onConfirm={() => runTask(() => getLibraryWriter().deleteUnreadableDocument(document.key))}
+          onClose={closeOverlay}
+        />
+      )}
+    </NoticeCard>
+  );
+}
