@@ -17,9 +17,12 @@ export function parseJsonFile(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new ImportError('This file is not valid JSON. It may be incomplete, or have a stray comma or quote.', {
-      cause: error,
-    });
+    throw new ImportError(
+      'This file is not valid JSON. It may be cut off, or hold a stray comma, a comment or other text.',
+      {
+        cause: error,
+      },
+    );
   }
 }
 

@@ -35,6 +35,14 @@ describe('whole files', () => {
     expect(importJson({ basics: { name, label: 'Nurse' } }).resume.title).toBe(expectedTitle);
   });
 
+  it('rejects a list of more than 5000 entries', () => {
+    expect(() => importJson({ skills: Array(5001).fill('SQL') })).toThrow('more than 5000 entries under “skills”');
+  });
+
+  it('rejects a resume that is too large to store', () => {
+    expect(() => importJson({ objective: 'x'.repeat(2_000_000) })).toThrow('too much for one resume');
+  });
+
   it('treats nulls, empty strings and blank items as absent', () => {
     const { resume, notes } = importJson({
       basics: { ...basics, email: null, url: '', location: null, profiles: [{ network: '', url: '' }] },
@@ -115,6 +123,7 @@ describe('field mapping', () => {
 
   it.each([
     ['Native speaker', { name: 'French', proficiency: 'native' }],
+    ['FLUENT.', { name: 'French', proficiency: 'fluent' }],
     ['B2', { name: 'French (B2)', proficiency: null }],
     ['', { name: 'French', proficiency: null }],
   ])('reads the fluency %j as %j', (fluency, expectedLanguage) => {

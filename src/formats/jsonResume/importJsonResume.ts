@@ -16,13 +16,16 @@ import { readListSections } from './read/readListSections';
 import { readPersonal } from './read/readPersonal';
 import { reportExceededLimits } from './read/reportExceededLimits';
 
+// Android cannot read back a storage row of more than about 2 MB.
+const MAX_RESUME_BYTES = 1.5 * 1024 * 1024;
+
 export interface JsonResumeImport {
   resume: Resume;
   /** Everything in the file that `resume` omits, changes, or holds beyond the limits of the forms. */
   notes: ImportNote[];
 }
 
-/** Converts parsed JSON Resume to a new resume. Throws `ImportError` when `json` holds no resume content. */
+/** Converts parsed JSON Resume to a new resume. Throws `ImportError` when `json` is not a resume or is too large. */
 export function importJsonResume(
   json: unknown,
   template: TemplateDefaults,
@@ -46,6 +49,9 @@ export function importJsonResume(
   );
   const content = { personal, ...listSections, customSections, sectionOrder };
   const resume = applyMeta({ ...emptyResume, ...content }, root, keyedSections);
+  if (new TextEncoder().encode(JSON.stringify(resume)).length > MAX_RESUME_BYTES) {
+    throw new ImportError('This file holds hundreds of pages of text, too much for one resume.');
+  }
   root.reportUnreadFields();
   reportExceededLimits(resume, notes);
   return { resume, notes: notes.getNotes() };

@@ -1,7 +1,11 @@
 import { normalizeMultiline, normalizeSingleLine } from '../../../domain/text/normalizeText';
 import { splitBullets } from '../../../domain/text/splitBullets';
+import { ImportError } from '../../ImportError';
 import { getScalarText, isEmptyValue, isJsonObject, type JsonObject } from '../jsonValues';
 import type { NoteCollector } from './NoteCollector';
+
+// A file within the size limit can hold a million items, which would block the JavaScript thread for a minute.
+const MAX_ARRAY_LENGTH = 5000;
 
 /**
  * Reads one JSON object of unknown shape. Each read removes the field that it used, so the fields that remain,
@@ -74,7 +78,13 @@ export class FieldReader {
 
   /** Reads the non-empty elements of an array. Any other value counts as an array of one. */
   private readArray(key: string): unknown[] {
-    return this.readValue(key, (value) => [value].flat().filter((element) => !isEmptyValue(element))) ?? [];
+    const elements = this.readValue(key, (value) => [value].flat()) ?? [];
+    if (elements.length > MAX_ARRAY_LENGTH) {
+      throw new ImportError(
+        `This file lists more than ${MAX_ARRAY_LENGTH} entries under “${key}”, too many for a resume.`,
+      );
+    }
+    return elements.filter((element) => !isEmptyValue(element));
   }
 
   private getCustomReader(): FieldReader {

@@ -7,9 +7,10 @@ interface ParsedDate {
 
 const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
 
-// Forms such as 01/02/2024 are absent on purpose: their day and month cannot be told apart.
+// A date with dots is day first. 01/02/2024 is absent on purpose: its day and month cannot be told apart.
 const DATE_PATTERNS = [
   /^(?<year>\d{4})(?:[-/.](?<month>\d{1,2})(?:[-/.](?<day>\d{1,2})(?:[T ]\d.*)?)?)?$/,
+  /^(?<day>\d{1,2})\.(?<month>\d{1,2})\.(?<year>\d{4})$/,
   /^(?<month>\d{1,2})[-/.](?<year>\d{4})$/,
   /^(?<month>[a-z]{3,})\.?(?: (?<day>\d{1,2}))?,?[ -](?<year>\d{4})$/i,
   /^(?<day>\d{1,2})[ -](?<month>[a-z]{3,})\.?,?[ -](?<year>\d{4})$/i,

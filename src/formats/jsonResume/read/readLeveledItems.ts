@@ -44,5 +44,6 @@ export function readLanguage(language: FieldReader): ItemFields<Language> {
 }
 
 function includesWord(words: string[], word: string): boolean {
-  return words.some((candidate) => candidate.toLowerCase() === word.toLowerCase());
+  const normalizedWord = word.normalize('NFKC').replace(/\.$/, '').toLowerCase();
+  return words.some((candidate) => candidate.toLowerCase() === normalizedWord);
 }

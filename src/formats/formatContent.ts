@@ -1,0 +1,14 @@
+import type { LabelledValue, NotedText } from '../document/content/resumeContent';
+
+/** Returns "French (Fluent)", or "French" without a note. */
+export function formatNotedText({ text, note }: NotedText): string {
+  return note ? `${text} (${note})` : text;
+}
+
+export function formatInlineList(items: NotedText[]): string {
+  return items.map(formatNotedText).join(', ');
+}
+
+export function formatLabelledValue({ label, value }: LabelledValue): string {
+  return `${label}: ${value}`;
+}
