@@ -1,5 +1,5 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 import { limitAsync } from 'es-toolkit';
 import type { Browser } from 'playwright-core';
 import { z } from 'zod';
@@ -50,7 +50,7 @@ export function createPrintEndpoint(): PrintEndpoint {
       return;
     }
     try {
-      const pdfBytes = await printPdf(printRequestSchema.parse(await json(request)));
+      const pdfBytes = await printPdf(printRequestSchema.parse(JSON.parse(await text(request))));
       response.writeHead(200, { 'Content-Type': 'application/pdf' }).end(pdfBytes);
     } catch (error) {
       const isInvalidBody = error instanceof z.ZodError || error instanceof SyntaxError;

@@ -1,6 +1,7 @@
 import type { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import type { FontLoader } from '../services/interfaces/printing';
+import { mapStorageFullError } from './mapStorageFullError';
 
 /** Memoizes each font that was read successfully. */
 export function createFontLoader(getFontAsset: (fileName: string) => Asset): FontLoader {
@@ -8,7 +9,7 @@ export function createFontLoader(getFontAsset: (fileName: string) => Asset): Fon
 
   async function readFontBase64(fileName: string): Promise<string> {
     // In an Android release this copies the font from the app's resources to the cache, without a network.
-    const { localUri } = await getFontAsset(fileName).downloadAsync();
+    const { localUri } = await mapStorageFullError(() => getFontAsset(fileName).downloadAsync());
     if (localUri === null) throw new Error(`The font asset "${fileName}" has no localUri`);
     return new File(localUri).base64();
   }

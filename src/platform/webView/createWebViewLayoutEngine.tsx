@@ -1,5 +1,5 @@
 import { withTimeout } from 'es-toolkit';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WebView } from 'react-native-webview';
 import { create } from 'zustand';
@@ -48,6 +48,10 @@ export function createWebViewLayoutEngine(): Pick<Services, 'layoutEngine' | 'La
   function LayoutEngineHost(): ReactElement {
     const session = usePageSession();
     const webViewRef = useRef<WebView>(null);
+
+    // An error boundary can unmount the host, which unloads its page.
+    useEffect(() => () => restartSession(session), [session]);
+
     return (
       <View aria-hidden style={styles.host}>
         <StaticWebView
