@@ -1,0 +1,67 @@
+import { sumBy } from 'es-toolkit';
+import { type Candidate, type Evidence, getSpanText, listIndexes, type Span } from './candidate';
+import type { AdToken } from './classifyTokens';
+import { findListedSpans } from './findListedSpans';
+import { findNounPhrases } from './findNounPhrases';
+import type { Sentence } from './splitSentences';
+
+interface PhraseContext {
+  isListed: boolean;
+  hasKnownTerm: boolean;
+}
+
+const MAX_PHRASE_WORD_COUNT = 3;
+const WORDS_BEFORE_VERB = new Set(['to', 'will', 'that', 'who', 'can', 'must']);
+const WORDS_AFTER_SKILL = new Set(['experience', 'skill', 'knowledge', 'expertise', 'required', 'preferred']);
+
+function endsInSkillNoun(tokens: AdToken[], { startIndex, endIndex }: Span): boolean {
+  return endIndex - startIndex > 1 && tokens[endIndex - 1]?.isSkillNoun === true;
+}
+
+function getEvidence(tokens: AdToken[], span: Span, { isListed, hasKnownTerm }: PhraseContext): Evidence | null {
+  const words = tokens.slice(span.startIndex, span.endIndex).filter(({ isStopWord }) => !isStopWord);
+  const isSingleWord = words.length === 1;
+  if (words.length > MAX_PHRASE_WORD_COUNT || (isSingleWord && hasKnownTerm)) return null;
+  if (endsInSkillNoun(tokens, span)) return 'skillPhrase';
+
+  const nextToken = tokens[span.endIndex];
+  const nextWord = nextToken?.separator === ' ' && !nextToken.isStopWord ? nextToken.word : '';
+  if (!isSingleWord && WORDS_AFTER_SKILL.has(nextWord)) return 'listedPhrase';
+  if (!isListed) return null;
+  if (span.startIndex > 0 && words.every(({ text }) => /^[A-ZÄÖÜ]/.test(text))) return 'name';
+  // The phrase only modifies a generic noun, as in "industrial settings".
+  if (nextWord && !WORDS_AFTER_SKILL.has(nextWord)) return null;
+  if (hasKnownTerm) return 'skillPhrase';
+  return isSingleWord ? 'listedWord' : 'listedPhrase';
+}
+
+/** Whether the sentence is an item under a heading and has nothing but noun phrases: "Suturing and splinting". */
+function isBareList(tokens: AdToken[], spans: Span[], { text, section }: Sentence): boolean {
+  if (text.endsWith(':') || (section !== 'requirements' && section !== 'duties')) return false;
+  const phraseWordCount = sumBy(spans, ({ startIndex, endIndex }) => endIndex - startIndex);
+  return phraseWordCount >= tokens.filter(({ isStopWord }) => !isStopWord).length;
+}
+
+function startsWithVerb(tokens: AdToken[], { startIndex, endIndex }: Span, { section }: Sentence): boolean {
+  const previousToken = tokens[startIndex - 1];
+  if (previousToken) return WORDS_BEFORE_VERB.has(previousToken.word);
+  const nextWord = tokens[endIndex]?.word ?? '';
+  return section !== 'requirements' && nextWord !== 'is' && !WORDS_AFTER_SKILL.has(nextWord);
+}
+
+/** Finds skills that are not in the vocabulary, by their last noun or by the list they are in. */
+export function findUnknownPhrases(tokens: AdToken[], knownSpans: Span[], sentence: Sentence): Candidate[] {
+  const knownIndexes = new Set(knownSpans.flatMap(listIndexes));
+  const isKnown = (span: Span): boolean => listIndexes(span).some((index) => knownIndexes.has(index));
+  const spans = findNounPhrases(tokens);
+  const isList = isBareList(tokens, spans, sentence);
+  const listedSpans = new Set(
+    isList ? spans : findListedSpans(tokens, spans, (span) => isKnown(span) || endsInSkillNoun(tokens, span)),
+  );
+  return spans
+    .filter((span) => isList || !startsWithVerb(tokens, span, sentence))
+    .flatMap((span) => {
+      const evidence = getEvidence(tokens, span, { isListed: listedSpans.has(span), hasKnownTerm: isKnown(span) });
+      return evidence ? { ...span, text: getSpanText(tokens, span), evidence } : [];
+    });
+}

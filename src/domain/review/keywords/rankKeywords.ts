@@ -1,0 +1,66 @@
+import { groupBy, maxBy, sumBy, upperFirst } from 'es-toolkit';
+import type { AdSection } from './adPatterns';
+import type { Evidence } from './candidate';
+import { getStemKey } from './getStemKey';
+import { getTerm } from './termIndex';
+import { tokenize } from './tokenize';
+
+export interface Mention {
+  text: string;
+  evidence: Evidence;
+  section: AdSection;
+}
+
+const MIN_KEYWORD_COUNT = 10;
+const MAX_KEYWORD_COUNT = 25;
+/** A keyword with a lower score only fills the list up to `MIN_KEYWORD_COUNT`. */
+const CONFIDENT_SCORE = 1.8;
+const MIN_SCORE = 1;
+const REPEAT_WEIGHT = 0.3;
+
+const WEIGHT_BY_EVIDENCE: Record<Evidence, number> = {
+  knownTerm: 3,
+  name: 2.5,
+  skillPhrase: 2,
+  listedPhrase: 1.8,
+  listedWord: 1.55,
+  broadTerm: 1.3,
+};
+const WEIGHT_BY_SECTION: Record<AdSection, number> = {
+  requirements: 1.2,
+  duties: 1,
+  role: 1,
+  employer: 0.35,
+  benefits: 0,
+};
+
+function getWeight({ evidence, section }: Mention): number {
+  return WEIGHT_BY_EVIDENCE[evidence] * WEIGHT_BY_SECTION[section];
+}
+
+/** Inflections and synonyms have the same key. */
+function getMeaningKey({ text }: Mention): string {
+  return getStemKey(tokenize(getTerm(text)?.synonyms[0] ?? text));
+}
+
+function scoreMentions(mentions: Mention[]): { text: string; score: number }[] {
+  const strongestMention = maxBy(mentions, getWeight);
+  if (!strongestMention) return [];
+  const weight = getWeight(strongestMention);
+  return [{ text: strongestMention.text, score: weight + REPEAT_WEIGHT * (sumBy(mentions, getWeight) - weight) }];
+}
+
+/** Leaves a name such as "iOS" as it is. */
+function capitalizeKeyword(text: string): string {
+  return /^[a-z]+[A-Z]/.test(text) ? text : upperFirst(text);
+}
+
+/** Merges the mentions of each keyword and returns the keywords with the highest scores, highest first. */
+export function rankKeywords(mentions: Mention[]): string[] {
+  return Object.values(groupBy(mentions, getMeaningKey))
+    .flatMap(scoreMentions)
+    .sort((keyword, otherKeyword) => otherKeyword.score - keyword.score)
+    .filter(({ score }, index) => score >= (index < MIN_KEYWORD_COUNT ? MIN_SCORE : CONFIDENT_SCORE))
+    .slice(0, MAX_KEYWORD_COUNT)
+    .map(({ text }) => capitalizeKeyword(text));
+}

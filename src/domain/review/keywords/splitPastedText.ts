@@ -1,0 +1,32 @@
+import { HEADINGS } from './adPatterns';
+
+const ANY_HEADING = HEADINGS.map(([, pattern]) => pattern).join('|');
+const PUNCTUATED_HEADING_PATTERN = new RegExp(` (?:${ANY_HEADING}) ?[:•?]`, 'gi');
+const BARE_HEADING_PATTERN =
+  / (?:Benefits|Perks|Requirements|Qualifications|Responsibilities)(?= [A-Z\d$£€])(?! (?:Admin|Analyst|Coordinator|Manager|Specialist))/g;
+const ADDRESS_PATTERN = /\b(?:https?:\/\/|www\.)\S+|\b[\w.-]{1,64}@\S+|(?:^|\s)#[a-z][\w-]*/gi;
+// Bullet glyphs, arrows, dingbats, Word's private-use bullets, emoji, and a spaced ASCII bullet.
+const BULLET_PATTERN = /[·|\u2022\u2023\u2043\u2190-\u2bff\ud800-\udfff\uf000-\uf8ff]| [*–—-] (?![$£€])/g;
+const SENTENCE_END_PATTERN = /[\n•]|[!?] |(?<!\b(?:e\.g|i\.e|incl|st|dr))\.(?: |$)/im;
+// Markdown emphasis, soft hyphens and zero-width characters.
+const MARKUP_PATTERN = /\*\*|__|[\u00ad\u200b-\u200f\ufe0f]/g;
+const LEADING_MARKER_PATTERN = /^[\s#*>+~=–—¿-]*(?:o |\d\d?\) )?/;
+
+function isolateHeading(heading: string): string {
+  return /^ [A-Z]/.test(heading) ? `\n${heading}\n` : heading;
+}
+
+/** Splits `adText` into sentences, list items and headings, also when pasting has removed its line breaks. */
+export function splitPastedText(adText: string): string[] {
+  return adText
+    .replace(ADDRESS_PATTERN, ' ')
+    .replaceAll('’', "'")
+    .replace(MARKUP_PATTERN, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(BULLET_PATTERN, '•')
+    .replace(PUNCTUATED_HEADING_PATTERN, isolateHeading)
+    .replace(BARE_HEADING_PATTERN, isolateHeading)
+    .split(SENTENCE_END_PATTERN)
+    .map((text) => text.replace(LEADING_MARKER_PATTERN, '').trim())
+    .filter(Boolean);
+}
