@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { ConfirmDialog } from '../overlays/ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
@@ -21,14 +21,9 @@ export function DiscardGuard({ hasChanges, onDiscard }: DiscardGuardProps): Reac
 
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      icon="pencil-off-outline"
-      title="Discard changes?"
-      message="What you changed here has not been saved."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
+    <DiscardDialog
       onClose={() => setBlockedAction(null)}
-      onConfirm={() => {
+      onDiscard={() => {
         onDiscard?.();
         navigation.dispatch(blockedAction);
       }}

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldPath, type FieldValues } from 'react-hook-form';
-import { playHaptic } from '../../services/playHaptic';
 import type { DraftId } from '../../store/draftStore';
 import { AppHeader } from '../layout/AppHeader';
 import { HeaderButton } from '../layout/HeaderButton';
@@ -12,6 +11,7 @@ import { FormScrollView } from './FormScrollView';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { useFormDraft } from './useFormDraft';
 import type { SchemaForm } from './useSchemaForm';
+import { useSingleSubmit } from './useSingleSubmit';
 
 interface FormScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
   title: string;
@@ -36,25 +36,13 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { focus: initialFieldName } = useLocalSearchParams<{ focus?: FieldPath<Values> }>();
   const { isDirty } = useFormState({ control: form.control });
   const { isRestored, discardDraft, closeDraft } = useFormDraft(form, draftId);
-  // Only the first submission is kept, so a double tap on Save saves once.
-  const [submission, setSubmission] = useState<{ output: Output }>();
   const { setFocus } = form;
 
-  const handleSubmit = form.handleSubmit(
-    (output) => setSubmission((firstSubmission) => firstSubmission ?? { output }),
-    () => playHaptic('error'),
-  );
-
-  const saveAndClose = useEffectEvent((output: Output) => {
+  const { isSubmitted, handleSubmit } = useSingleSubmit(form, (output) => {
     onSave(output);
     closeDraft();
     navigateBack();
   });
-
-  // Closing waits for the render that releases the discard guard.
-  useEffect(() => {
-    if (submission) saveAndClose(submission.output);
-  }, [submission]);
 
   useEffect(() => {
     if (initialFieldName) setFocus(initialFieldName);
@@ -71,7 +59,7 @@ export function FormScreen<Values extends FieldValues, Output>({
         {isRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
         {children}
       </FormScrollView>
-      <DiscardGuard hasChanges={isDirty && !submission} onDiscard={closeDraft} />
+      <DiscardGuard hasChanges={isDirty && !isSubmitted} onDiscard={closeDraft} />
     </Screen>
   );
 }

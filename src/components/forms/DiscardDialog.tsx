@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { ConfirmDialog } from '../overlays/ConfirmDialog';
+
+export function DiscardDialog({ onDiscard, onClose }: { onDiscard: () => void; onClose: () => void }): ReactNode {
+  return (
+    <ConfirmDialog
+      icon="pencil-off-outline"
+      title="Discard changes?"
+      message="What you changed here has not been saved."
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      onConfirm={onDiscard}
+      onClose={onClose}
+    />
+  );
+}
