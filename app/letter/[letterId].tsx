@@ -1,0 +1,1 @@
+export { LetterEditorScreen as default } from '../../src/screens/letters/LetterEditorScreen';

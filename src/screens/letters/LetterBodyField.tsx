@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { FieldFooter } from '../../components/forms/FieldFooter';
+import { useFormField } from '../../components/forms/useFormField';
+import type { FormOf } from '../../components/forms/useSchemaForm';
+import { OutlinedCard } from '../../components/OutlinedCard';
+import { OverlineLabel } from '../../components/OverlineLabel';
+import { countWords } from '../../domain/countWords';
+import type { letterFormSchema } from '../../domain/coverLetter/letterFormSchema';
+import { formatCount } from '../../domain/formatCount';
+import { MAX_LENGTH } from '../../domain/limits';
+import { SPACING } from '../../theme/tokens';
+import { TYPE_SCALE } from '../../theme/typography';
+import { LetterStarterChips } from './LetterStarterChips';
+import type { SelectionProps } from './useCursorInsertion';
+
+const COUNTER_THRESHOLD = MAX_LENGTH.letterBody * 0.8;
+
+interface LetterBodyFieldProps {
+  form: FormOf<typeof letterFormSchema>;
+  selectionProps: SelectionProps;
+}
+
+export function LetterBodyField({ form, selectionProps }: LetterBodyFieldProps): ReactNode {
+  const { colors, dark: isDark } = useTheme();
+  const { value, errorMessage, onChange, onBlur, containerRef, inputRef } = useFormField(form, 'body');
+  const counter = { length: value.length, limit: MAX_LENGTH.letterBody };
+
+  return (
+    <View ref={containerRef} collapsable={false}>
+      <OutlinedCard style={errorMessage !== undefined && { borderColor: colors.error }}>
+        <OverlineLabel label="Letter" hint={formatCount(countWords(value), 'word')} style={styles.label} />
+        <View style={styles.status}>
+          <FieldFooter errorMessage={errorMessage} counter={value.length >= COUNTER_THRESHOLD ? counter : undefined} />
+        </View>
+        {value === '' && <LetterStarterChips form={form} />}
+        <TextInput
+          {...selectionProps}
+          ref={inputRef}
+          multiline
+          scrollEnabled={false}
+          aria-label="Letter"
+          accessibilityHint={errorMessage}
+          value={value}
+          placeholder="Or write your own letter here…"
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          style={[TYPE_SCALE.bodyLarge, styles.input, { color: colors.onSurface }]}
+        />
+      </OutlinedCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  status: { paddingRight: SPACING.md },
+  input: { minHeight: 300, padding: SPACING.lg, paddingTop: SPACING.md, textAlignVertical: 'top' },
+});

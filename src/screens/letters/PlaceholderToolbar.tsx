@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { AppChip } from '../../components/controls/AppChip';
+import { BottomActionBar } from '../../components/layout/BottomActionBar';
+import { OverlineLabel } from '../../components/OverlineLabel';
+import { PLACEHOLDER_NAMES } from '../../domain/coverLetter/placeholders';
+import { SPACING } from '../../theme/tokens';
+
+interface PlaceholderToolbarProps {
+  onInsert: (placeholder: string) => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** The placeholder chips, at the bottom of the screen or on top of the keyboard. */
+export function PlaceholderToolbar({ onInsert, onLayout }: PlaceholderToolbarProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  return (
+    // The offset moves the bar's bottom inset behind the keyboard.
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <BottomActionBar onLayout={onLayout} style={styles.bar}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          <OverlineLabel label="Insert" />
+          {PLACEHOLDER_NAMES.map((name) => (
+            <AppChip
+              key={name}
+              icon="plus"
+              label={`{${name}}`}
+              accessibilityLabel={`Insert {${name}}`}
+              onPress={() => onInsert(`{${name}}`)}
+            />
+          ))}
+        </ScrollView>
+        {!isKeyboardVisible && (
+          <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.hint}>
+            Filled in when you send the letter
+          </AppText>
+        )}
+      </BottomActionBar>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.xs },
+  chips: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  hint: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm },
+});
