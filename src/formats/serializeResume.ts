@@ -16,7 +16,7 @@ export async function serializeResume(
 ): Promise<string | Uint8Array> {
   switch (format) {
     case 'docx': {
-      // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading docx at launch would delay it.
+      // eslint-disable-next-line @typescript-eslint/no-require-imports -- Defers loading docx to its first use.
       const { buildResumeDocx }: typeof import('./docx/buildResumeDocx') = require('./docx/buildResumeDocx');
       return buildResumeDocx(resolveResumeContent(resume, settings, now), resume.accentColor, settings.paperSize);
     }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ACCENT_COLORS } from '../../src/domain/accentColors';
 import { customSectionSchema, type Period } from '../../src/domain/resume/itemSchemas';
 import type { Resume } from '../../src/domain/resume/resumeSchema';

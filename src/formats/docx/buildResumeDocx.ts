@@ -1,5 +1,5 @@
 import { Document, Footer, Packer, PageNumber, Paragraph, TextRun } from 'docx';
-import type { ResumeContent } from '../../document/content/resumeContent';
+import type { Contact, ResumeContent } from '../../document/content/resumeContent';
 import { getAccentPalette } from '../../document/styles/getAccentPalette';
 import type { PaperSize } from '../../domain/settings';
 import { createLinkParagraph, createParagraph } from './createParagraph';
@@ -9,6 +9,12 @@ import { createBulletNumbering, createStyles, STYLE_IDS } from './docxStyles';
 // Word recognizes a paper size only by these exact dimensions.
 const PAGE_SIZE_TWIPS = { A4: { width: 11906, height: 16838 }, Letter: { width: 12240, height: 15840 } };
 const MARGIN_TWIPS = { top: 960, right: 1080, bottom: 1080, left: 1080, footer: 540 };
+
+const CONTACT_KINDS_BY_LINE: Contact['kind'][][] = [
+  ['email', 'phone', 'address'],
+  ['website', 'link'],
+  ['dateOfBirth', 'nationality'],
+];
 
 /** Builds a one-column Word file of `content`, without its photo and signature images. */
 export async function buildResumeDocx(
@@ -41,10 +47,13 @@ export async function buildResumeDocx(
 
 /** Contact details go in the body, because applicant tracking systems often skip a Word page header. */
 function createHeaderParagraphs({ fullName, headline, contacts }: ResumeContent): Paragraph[] {
+  const contactLines = CONTACT_KINDS_BY_LINE.map((kinds) => contacts.filter(({ kind }) => kinds.includes(kind)));
   return [
     createParagraph(fullName, { heading: 'Title' }),
     ...(headline ? [createParagraph(headline, { style: STYLE_IDS.headline })] : []),
-    ...(contacts.length > 0 ? [createLinkParagraph(contacts, fullName, { style: STYLE_IDS.contacts })] : []),
+    ...contactLines
+      .filter((line) => line.length > 0)
+      .map((line) => createLinkParagraph(line, fullName, { style: STYLE_IDS.contacts })),
   ];
 }
 

@@ -1,16 +1,23 @@
-import { ExternalHyperlink, Paragraph, TextRun, type IParagraphOptions, type ParagraphChild } from 'docx';
+import {
+  ExternalHyperlink,
+  Paragraph,
+  TextRun,
+  type IParagraphOptions,
+  type IRunOptions,
+  type ParagraphChild,
+} from 'docx';
 import { getTextDirection } from '../../document/content/getTextDirection';
 import type { Link } from '../../document/content/resumeContent';
 import { splitByDirection } from './splitByDirection';
 
 export const SEPARATOR = ' · ';
 
-/** Creates the runs of `text`, with its line breaks, in the character style `styleId`. */
-export function createRuns(text: string, styleId?: string): TextRun[] {
+/** Creates the runs of `text` with its line breaks. */
+export function createRuns(text: string, options?: IRunOptions): TextRun[] {
   return text.split(/(\n)/).flatMap((line) => {
     if (line === '\n') return new TextRun({ break: 1 });
     return splitByDirection(line).map(
-      (segment) => new TextRun({ text: segment.text, style: styleId, rightToLeft: segment.direction === 'rtl' }),
+      (segment) => new TextRun({ ...options, text: segment.text, rightToLeft: segment.direction === 'rtl' }),
     );
   });
 }

@@ -5,6 +5,9 @@ import { joinText } from '../joinText';
 import { createLinkParagraph, createParagraph, createRuns, SEPARATOR } from './createParagraph';
 import { BULLET_NUMBERING_REFERENCE, STYLE_IDS } from './docxStyles';
 
+// In Word a character style cannot turn off the bold of its paragraph style; only the run itself can.
+const PERIOD_RUN_OPTIONS = { style: STYLE_IDS.period, bold: false };
+
 export function createSectionParagraphs(section: ContentSection, textWidthTwips: number): Paragraph[] {
   const body = createBodyParagraphs(section, textWidthTwips);
   return section.heading ? [createParagraph(section.heading, { heading: 'Heading1' }), ...body] : body;
@@ -41,7 +44,7 @@ function createEntry(entry: Entry, textWidthTwips: number): Paragraph[] {
     ...(link ? [createLinkParagraph([link], title, bylineOptions)] : []),
     ...body,
   ];
-  const periodRuns = period ? [new TextRun({ children: [new Tab()] }), ...createRuns(period, STYLE_IDS.period)] : [];
+  const periodRuns = period ? [new TextRun({ children: [new Tab()] }), ...createRuns(period, PERIOD_RUN_OPTIONS)] : [];
   const heading = createParagraph(title, {
     heading: 'Heading2',
     children: [...createRuns(title), ...periodRuns],
@@ -54,7 +57,7 @@ function createEntry(entry: Entry, textWidthTwips: number): Paragraph[] {
 function createSkillGroup({ name, skills }: SkillGroup): Paragraph {
   const label = name && `${name}: `;
   const skillList = formatInlineList(skills);
-  const children = [...createRuns(label, STYLE_IDS.label), ...createRuns(skillList)];
+  const children = [...createRuns(label, { style: STYLE_IDS.label }), ...createRuns(skillList)];
   return createParagraph(label + skillList, { style: STYLE_IDS.body, children });
 }
 

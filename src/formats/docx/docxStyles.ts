@@ -18,11 +18,17 @@ export const STYLE_IDS = {
 
 const TEXT_COLOR = '1D2127';
 const MUTED_TEXT_COLOR = '565D68';
-const FONT = { ascii: 'Calibri', hAnsi: 'Calibri', cs: 'Arial' };
+// The file embeds no font, so it names one that Windows, macOS, iOS and Google Docs all have.
+const FONT = 'Arial';
 
 const PARAGRAPH_STYLES: IParagraphStyleOptions[] = [
-  { id: STYLE_IDS.headline, name: 'Subtitle', run: { size: 26 }, paragraph: { spacing: { after: 80 } } },
-  { id: STYLE_IDS.contacts, name: 'Contacts', run: { size: 20, color: MUTED_TEXT_COLOR } },
+  { id: STYLE_IDS.headline, name: 'Subtitle', run: { size: 24 }, paragraph: { spacing: { after: 80 } } },
+  {
+    id: STYLE_IDS.contacts,
+    name: 'Contacts',
+    run: { size: 19, color: MUTED_TEXT_COLOR },
+    paragraph: { spacing: { after: 20 } },
+  },
   { id: STYLE_IDS.byline, name: 'Byline', run: { color: MUTED_TEXT_COLOR }, paragraph: { spacing: { after: 40 } } },
   { id: STYLE_IDS.body, name: 'Body Text', paragraph: { spacing: { after: 60 } } },
   { id: STYLE_IDS.bullet, name: 'List Bullet', paragraph: { spacing: { after: 30 }, keepLines: true } },
@@ -40,12 +46,12 @@ export function createStyles(accentColor: string, languageTag: string): IStylesO
   return {
     default: {
       document: {
-        run: { font: FONT, size: 21, color: TEXT_COLOR, language: { value: languageTag } },
-        paragraph: { spacing: { line: 252, lineRule: 'auto' } },
+        run: { font: FONT, size: 20, color: TEXT_COLOR, language: { value: languageTag } },
+        paragraph: { spacing: { line: 264, lineRule: 'auto' } },
       },
-      title: { run: { size: 52, bold: true, color: accentColor } },
+      title: { run: { size: 48, bold: true, color: accentColor } },
       heading1: {
-        run: { size: 22, bold: true, allCaps: true, characterSpacing: 12, color: accentColor },
+        run: { size: 21, bold: true, allCaps: true, characterSpacing: 12, color: accentColor },
         paragraph: {
           outlineLevel: 0,
           keepNext: true,
@@ -54,7 +60,7 @@ export function createStyles(accentColor: string, languageTag: string): IStylesO
         },
       },
       heading2: {
-        run: { size: 22, bold: true, color: TEXT_COLOR },
+        run: { size: 21, bold: true, color: TEXT_COLOR },
         paragraph: { outlineLevel: 1, spacing: { before: 140 } },
       },
       hyperlink: { run: { color: accentColor } },
@@ -64,7 +70,7 @@ export function createStyles(accentColor: string, languageTag: string): IStylesO
       ...PARAGRAPH_STYLES.map((style) => ({ ...style, basedOn: 'Normal', quickFormat: true })),
     ],
     characterStyles: [
-      { id: STYLE_IDS.period, name: 'Period', run: { size: 20, bold: false, color: MUTED_TEXT_COLOR } },
+      { id: STYLE_IDS.period, name: 'Period', run: { size: 19, color: MUTED_TEXT_COLOR } },
       { id: STYLE_IDS.label, name: 'Label', run: { bold: true } },
     ],
   };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import largeJson from '../../../dev/fixtures/large.json';
 import smallJson from '../../../dev/fixtures/small.json';
 import typicalJson from '../../../dev/fixtures/typical.json';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildResume } from '../../../tests/support/builders';
 import { importJson } from '../../../tests/support/importJson';
 import { resumeArbitrary } from '../../../tests/support/resumeArbitrary';

@@ -9,7 +9,7 @@ import {
 } from '../vocabulary';
 import { buildJsonObject } from './buildJsonObject';
 
-// Only a comma between two words separates keywords, so that joining them restores the text exactly.
+// Only a comma directly after a word separates keywords, so that joining them restores the text exactly.
 const KEYWORD_SEPARATOR_PATTERN = /(?<=[^\s,]), /;
 
 export function buildJob(job: Items.Experience): JsonObject {
