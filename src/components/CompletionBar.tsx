@@ -12,11 +12,15 @@ interface CompletionBarProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
+  /** `success` is teal at any progress; `primary` turns teal once complete. */
+  tone?: 'primary' | 'success';
 }
 
-export function CompletionBar({ label, progress }: CompletionBarProps): ReactNode {
+export function CompletionBar({ label, progress, tone = 'primary' }: CompletionBarProps): ReactNode {
   const colors = useThemeColors();
   const isComplete = progress >= 1;
+  const trackColor = tone === 'success' ? colors.successContainer : colors.primaryContainer;
+  const fillColor = tone === 'success' || isComplete ? colors.secondary : colors.primary;
   const percent = Math.round(progress * 100);
   const widthStyle = useAnimatedStyle(() => ({
     width: withTiming(`${percent}%` as const, { duration: ANIMATION_DURATION_MS }),
@@ -38,10 +42,8 @@ export function CompletionBar({ label, progress }: CompletionBarProps): ReactNod
           {label}
         </AppText>
       </View>
-      <View style={[styles.bar, { backgroundColor: colors.primaryContainer }]}>
-        <Animated.View
-          style={[styles.bar, { backgroundColor: isComplete ? colors.secondary : colors.primary }, widthStyle]}
-        />
+      <View style={[styles.bar, { backgroundColor: trackColor }]}>
+        <Animated.View style={[styles.bar, { backgroundColor: fillColor }, widthStyle]} />
       </View>
     </View>
   );

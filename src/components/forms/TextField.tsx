@@ -22,6 +22,12 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'styl
   isCounterAlwaysVisible?: boolean;
   /** The initial height of a multiline field. */
   minLineCount?: number;
+  /** The height at which a multiline field stops growing and scrolls its own text. */
+  maxLineCount?: number;
+}
+
+function getFieldHeight(lineCount: number): number {
+  return FIELD_HEIGHT + (lineCount - 1) * LINE_HEIGHT;
 }
 
 export function TextField({
@@ -32,6 +38,7 @@ export function TextField({
   characterLimit,
   isCounterAlwaysVisible,
   minLineCount = 1,
+  maxLineCount,
   onFocus,
   onBlur,
   ...inputProps
@@ -42,7 +49,8 @@ export function TextField({
   const hasCounter =
     characterLimit !== undefined &&
     (isCounterAlwaysVisible || inputProps.multiline || length >= characterLimit * COUNTER_THRESHOLD_RATIO);
-  const minHeight = FIELD_HEIGHT + (minLineCount - 1) * LINE_HEIGHT;
+  const minHeight = getFieldHeight(minLineCount);
+  const maxHeight = maxLineCount && getFieldHeight(maxLineCount);
 
   return (
     <View>
@@ -58,7 +66,7 @@ export function TextField({
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           // A multiline field grows, so that the enclosing view does the scrolling.
-          scrollEnabled={!inputProps.multiline}
+          scrollEnabled={!inputProps.multiline || maxLineCount !== undefined}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -68,7 +76,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, { minHeight, color: colors.onSurface }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            { minHeight, maxHeight, color: colors.onSurface },
+          ]}
         />
       </FieldOutline>
       <FieldFooter
