@@ -1,7 +1,7 @@
 import GorhomBottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import Animated, { SlideOutDown } from 'react-native-reanimated';
+import Animated, { SlideOutDown, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemeColors } from '../../theme/themes';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
@@ -15,10 +15,22 @@ interface BottomSheetProps extends PropsWithChildren {
   title?: string;
   subtitle?: string;
   isBackdropVisible?: boolean;
+  /** Taller content scrolls. */
+  maxHeight?: number;
+  /** Receives the window position of the sheet's top edge while it moves. */
+  topPosition?: SharedValue<number>;
 }
 
 /** A sheet that is open while mounted. It renders in a portal, so `children` get screen data through props. */
-export function BottomSheet({ onClose, title, subtitle, isBackdropVisible, children }: BottomSheetProps): ReactNode {
+export function BottomSheet({
+  onClose,
+  title,
+  subtitle,
+  isBackdropVisible,
+  maxHeight,
+  topPosition,
+  children,
+}: BottomSheetProps): ReactNode {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
 
@@ -35,6 +47,8 @@ export function BottomSheet({ onClose, title, subtitle, isBackdropVisible, child
           enablePanDownToClose
           onClose={onClose}
           topInset={insets.top + MIN_TOUCH_TARGET}
+          maxDynamicContentSize={maxHeight}
+          animatedPosition={topPosition}
           animationConfigs={ANIMATION_CONFIG}
           backgroundComponent={null}
           handleComponent={SheetHandle}

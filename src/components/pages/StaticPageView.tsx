@@ -11,10 +11,17 @@ interface StaticPageViewProps {
   page: PageHtml;
   width: number;
   height: number;
+  /** Lets the user scroll and zoom. */
+  isInteractive?: boolean;
+  backgroundColor?: string;
 }
 
-/** A web view that fills a `PageFrame` and fades in once it has loaded. */
-export function StaticPageView({ page, width, height }: StaticPageViewProps): ReactNode {
+/** A web view that fills its parent and fades in once it has loaded. */
+export function StaticPageView({
+  page,
+  backgroundColor = PAGE_COLORS.paper,
+  ...viewProps
+}: StaticPageViewProps): ReactNode {
   const { HtmlView } = useServices();
   const opacity = useSharedValue(0);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -24,12 +31,8 @@ export function StaticPageView({ page, width, height }: StaticPageViewProps): Re
   }
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.page, opacityStyle]}>
-      <HtmlView html={page.html} contentWidthPx={page.widthPx} width={width} height={height} onLoad={handleLoad} />
+    <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor }, opacityStyle]}>
+      <HtmlView {...viewProps} html={page.html} contentWidthPx={page.widthPx} onLoad={handleLoad} />
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { backgroundColor: PAGE_COLORS.paper },
-});
