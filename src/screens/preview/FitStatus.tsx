@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon, type IconName } from '../../components/AppIcon';
+import { AppText } from '../../components/AppText';
+import type { FitResult } from '../../document/layout/pagedDocument';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { ColorToken } from '../../theme/colors';
+import { SPACING } from '../../theme/tokens';
+
+function describeFit(fit: FitResult): { text: string; color: ColorToken; icon?: IconName } {
+  switch (fit.status) {
+    case 'off':
+      return { text: 'Tightens spacing, then text', color: 'onSurfaceVariant' };
+    case 'tooLong':
+      return { text: 'Too long for one page', color: 'warning', icon: 'alert' };
+    case 'fitted': {
+      const text =
+        fit.textScale < 1 ? `Fits with text at ${Math.round(fit.textScale * 100)}%` : 'Fits with text at full size';
+      return { text, color: 'secondary', icon: 'check-circle' };
+    }
+  }
+}
+
+export function FitStatus({ fit }: { fit: FitResult }): ReactNode {
+  const { text, color, icon } = describeFit(fit);
+  useAnnouncement(fit.status === 'off' ? undefined : text);
+
+  return (
+    <View style={styles.row}>
+      {icon && <AppIcon name={icon} size={16} color={color} />}
+      <AppText variant="bodySmall" color={color} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flex: 1 },
+});
