@@ -31,7 +31,7 @@ export function LetterCard({ letter, onOpenMenu }: LetterCardProps): ReactNode {
       <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.details}>
         {details.join(' · ')}
       </AppText>
-      <PlaceholderText text={excerpt} values={{ company: letter.company }} maxLineCount={2} />
+      <PlaceholderText text={excerpt} values={{ company: letter.company }} numberOfLines={2} />
     </DocumentCard>
   );
 }

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { splitAtPlaceholders, type PlaceholderValues } from '../../domain/coverLetter/placeholders';
 import { TYPE_SCALE } from '../../theme/typography';
 
-interface PlaceholderTextProps {
+interface PlaceholderTextProps extends Pick<TextProps, 'numberOfLines' | 'style'> {
   text: string;
   values: PlaceholderValues;
-  maxLineCount: number;
 }
 
 /** A read-only excerpt whose placeholders are tinted, and filled where they have a value. */
-export function PlaceholderText({ text, values, maxLineCount }: PlaceholderTextProps): ReactNode {
+export function PlaceholderText({ text, values, ...textProps }: PlaceholderTextProps): ReactNode {
   return (
-    <AppText numberOfLines={maxLineCount}>
+    <AppText {...textProps}>
       {splitAtPlaceholders(text, values).map((segment, index) =>
         segment.placeholderName ? (
           <AppText key={index} color="primary" style={styles.placeholder}>

@@ -1,0 +1,1 @@
+export { ComposeEmailScreen as default } from '../../../src/screens/email/ComposeEmailScreen';

@@ -1,0 +1,1 @@
+export { LetterPreviewScreen as default } from '../../../src/screens/email/LetterPreviewScreen';
