@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFakeServices } from '../../dev/services.fake';
 import { buildCoverLetter, buildResume } from '../../tests/support/builders';
 import { createFaultyStorage } from '../../tests/support/createFaultyStorage';
