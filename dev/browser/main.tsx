@@ -7,8 +7,7 @@ import { DevPanel } from './DevPanel';
 import { localStorageMap } from './localStorageMap';
 import { loadModes } from './previewStorage';
 
-const MIN_DESKTOP_WIDTH_PX = 760;
-
+const wideWindowQuery = matchMedia('(min-width: 760px)');
 const modes = loadModes(localStorageMap);
 const services = createBrowserServices(modes);
 const isInsideDesktopPreview = window.frameElement !== null;
@@ -19,8 +18,9 @@ function reloadModes(): void {
 
 // The desktop preview's dev panel runs in the parent window, so its changes arrive as storage events.
 window.addEventListener('storage', reloadModes);
+wideWindowQuery.addEventListener('change', () => location.reload());
 
-if (window.innerWidth >= MIN_DESKTOP_WIDTH_PX) {
+if (wideWindowQuery.matches) {
   registerRootComponent(() => (
     <DesktopPreview>
       <DevPanel services={services} isInitiallyOpen onModesChange={reloadModes} />

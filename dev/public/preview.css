@@ -152,3 +152,14 @@ body {
   border: 0;
   visibility: hidden;
 }
+
+/* A phone's multiline input grows with its text. */
+#root textarea {
+  field-sizing: content;
+  resize: none;
+}
+
+/* The app's fields draw their own focus outline. */
+#root :is(input:not([type='date']), textarea) {
+  outline: none;
+}

@@ -7,6 +7,8 @@ import { SAMPLE_COVER_LETTERS } from './sampleCoverLetters';
 import type { SeedData } from './writeSeedData';
 
 const LARGE_LIBRARY_RESUME_COUNT = 100;
+// Images for every resume would exceed the browser's storage quota.
+const RESUME_WITH_IMAGES_COUNT = 14;
 
 export function createSampleSeedData(): SeedData {
   return {
@@ -22,8 +24,9 @@ export function createLargeLibrarySeedData(): SeedData {
     .flatMap(() => SAMPLE_RESUMES)
     .slice(0, LARGE_LIBRARY_RESUME_COUNT)
     .map((sample, index) => ({ ...sample, id: `library-${index + 1}`, title: `${sample.title} ${index + 1}` }))
-    .map((resume) =>
+    .map((resume, index) =>
       mapImagePaths(resume, (samplePath) => {
+        if (index >= RESUME_WITH_IMAGES_COUNT) return null;
         const copyPath = samplePath.replace(`${IMAGES_DIRECTORY}/`, `${IMAGES_DIRECTORY}/${resume.id}-`);
         imageBase64ByPath[copyPath] = SAMPLE_IMAGE_BASE64_BY_PATH[samplePath] ?? '';
         return copyPath;

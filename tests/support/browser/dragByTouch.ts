@@ -4,10 +4,8 @@ const MOVE_COUNT = 20;
 // Drag handles activate after a press of about 200 ms.
 const PRESS_FRAME_COUNT = 30;
 
-function waitForFrames(page: Page, frameCount: number): Promise<void> {
-  return page.evaluate(async (count) => {
-    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
-  }, frameCount);
+async function waitForFrames(page: Page, frameCount: number): Promise<void> {
+  for (let index = 0; index < frameCount; index += 1) await page.evaluate('new Promise(requestAnimationFrame)');
 }
 
 /** Presses the center of `locator`, moves by `offset` and releases, with trusted touch events. Needs `hasTouch`. */

@@ -48,6 +48,8 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
       origins: [{ origin: new URL(previewUrl).origin, localStorage: await buildLocalStorage(options) }],
     },
   });
+  // Disconnects Fast Refresh, so that editing a file does not reload a page under test.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {});
   await options.preparePage?.(page);
   await page.goto(route, { timeout: LAUNCH_TIMEOUT_MS });
   // Keeps a swipe past the end of a list from scrolling to the dev panel.
