@@ -11,6 +11,7 @@ import { findMissingContactDetails } from './checks/findMissingContactDetails';
 import { findMissingSkills } from './checks/findMissingSkills';
 import { findPageOverflow } from './checks/findPageOverflow';
 import { findRepeatedVerbs } from './checks/findRepeatedVerbs';
+import { findStarterPlaceholders } from './checks/findStarterPlaceholders';
 import { findWeakOpenings } from './checks/findWeakOpenings';
 import type { Finding } from './finding';
 import { omitHiddenContent } from './omitHiddenContent';
@@ -46,7 +47,7 @@ function listChecks(resume: Resume, { exampleTexts, hasShortSecondPage }: Checkl
     { passedLabel: 'Your background is on the page', findProblems: findMissingBackground, isApplicable: true },
     {
       passedLabel: 'No example text is left',
-      findProblems: () => findExampleText(resume, exampleTexts),
+      findProblems: () => [...findExampleText(resume, exampleTexts), ...findStarterPlaceholders(resume)],
       isApplicable: true,
     },
     { passedLabel: 'Every job has bullet points', findProblems: findJobsWithoutBullets, isApplicable: jobCount > 0 },

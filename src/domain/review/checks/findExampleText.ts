@@ -46,11 +46,10 @@ function listPersonalFields(resume: Resume): FieldGroup[] {
   ];
 }
 
-/** Returns the texts of `exampleResume` that `findExampleText` looks for. */
-export function listExampleTexts(exampleResume: Resume): string[] {
-  return listPersonalFields(exampleResume)
-    .flatMap(({ fields }) => fields.map(({ text }) => text))
-    .filter(Boolean);
+/** Returns every non-empty string in `examples`, at any depth. */
+export function listExampleTexts(examples: unknown): string[] {
+  if (typeof examples === 'string') return examples ? [examples] : [];
+  return Object.values(examples ?? {}).flatMap(listExampleTexts);
 }
 
 /** Reports each item once, at its first field whose text is in `exampleTexts`. */
