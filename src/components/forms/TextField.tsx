@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { hasLineBreak } from '../../domain/text/normalizeText';
 import { SPACING } from '../../theme/tokens';
 import { TYPE_SCALE } from '../../theme/typography';
 import { FieldFooter } from './FieldFooter';
@@ -22,6 +23,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'styl
   isCounterAlwaysVisible?: boolean;
   /** The initial height of a multiline field. */
   minLineCount?: number;
+  /** Called instead of `onChangeText` when the new text has a line break, as after pasting a list. */
+  onLineBreak?: (text: string) => void;
   /** The height at which a multiline field stops growing and scrolls its own text. */
   maxLineCount?: number;
 }
@@ -39,6 +42,8 @@ export function TextField({
   isCounterAlwaysVisible,
   minLineCount = 1,
   maxLineCount,
+  onChangeText,
+  onLineBreak,
   onFocus,
   onBlur,
   ...inputProps
@@ -68,6 +73,7 @@ export function TextField({
           // A multiline field grows, so that the enclosing view does the scrolling.
           scrollEnabled={!inputProps.multiline || maxLineCount !== undefined}
           {...inputProps}
+          onChangeText={(text) => (onLineBreak && hasLineBreak(text) ? onLineBreak(text) : onChangeText?.(text))}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -79,6 +85,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multilineInput,
+            maxLineCount !== undefined && styles.scrollingInput,
             { minHeight, maxHeight, color: colors.onSurface },
           ]}
         />
@@ -101,4 +108,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   multilineInput: { lineHeight: LINE_HEIGHT, paddingTop: 17, paddingBottom: 17, textAlignVertical: 'top' },
+  // Scrolled text passes through padding, so a margin keeps it clear of the label and the outline.
+  scrollingInput: { marginVertical: 10, paddingTop: 7, paddingBottom: 7 },
 });
