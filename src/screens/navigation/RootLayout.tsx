@@ -8,6 +8,7 @@ import { useHasOverlay } from '../../components/overlays/Overlay';
 import { useServices } from '../../hooks/useServices';
 import { AppThemeProvider } from '../../theme/AppThemeProvider';
 import { APP_FONTS } from '../../theme/typography';
+import { useImageRecovery } from '../images/useImageRecovery';
 import { LibraryGate } from '../launch/LibraryGate';
 import { ScreenStack } from './ScreenStack';
 
@@ -33,6 +34,7 @@ export function RootLayout(): ReactNode {
 
 function RootStack(): ReactNode {
   const hasOverlay = useHasOverlay();
+  useImageRecovery();
   return (
     <View aria-hidden={hasOverlay} collapsable={false} style={styles.fill}>
       <ScreenStack />

@@ -1,0 +1,92 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { ImageKind } from '../../domain/images/imageKind';
+import type { Stroke } from '../../domain/images/strokeGeometry';
+import { useCurrentResume } from '../../hooks/useCurrentResume';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useMissingImages } from '../../hooks/useMissingImages';
+import { useServices } from '../../hooks/useServices';
+import { storeDrawnSignature } from '../../services/images/storeDrawnSignature';
+import {
+  openPickedImage,
+  openStoredImage,
+  storeEditedImage,
+  type ImageEdit,
+  type WorkingImage,
+} from '../../services/images/workingImage';
+import type { ImageSource } from '../../services/interfaces/images';
+import { playHaptic } from '../../services/playHaptic';
+import { describeWriteFailure } from '../../services/storage/describeWriteFailure';
+import { updateResume } from '../../store/resumeStore';
+import { pickImageForTarget, takeRecoveredImage } from './pickerRecovery';
+import { useImageStep, type ImageStep } from './useImageStep';
+
+export interface ImageSection {
+  kind: ImageKind;
+  /** `null` when there is no image, or when its file is missing. */
+  imagePath: string | null;
+  isFileMissing: boolean;
+  step: ImageStep;
+  isOpening: boolean;
+  isSaving: boolean;
+  showOverview: () => void;
+  startDrawing: () => void;
+  pickImage: (source: ImageSource) => void;
+  cropStoredImage: (path: string) => void;
+  saveCrop: (image: WorkingImage, edit: ImageEdit) => void;
+  saveDrawing: (strokes: readonly Stroke[]) => void;
+  removeImage: () => void;
+}
+
+/** The state and actions of the current resume's photo or signature. A failed action changes nothing. */
+export function useImageSection(kind: ImageKind): ImageSection {
+  const services = useServices();
+  const resume = useCurrentResume();
+  const isFileMissing = useMissingImages(resume)[kind];
+  const [step, setStep] = useImageStep();
+  const opening = useExclusiveTask((error) => describeWriteFailure(error, 'open the picture'));
+  const saving = useExclusiveTask((error) => describeWriteFailure(error, `save the ${kind}`));
+  const target = { resumeId: resume.id, kind };
+  const showOverview = (): void => setStep({ name: 'overview' });
+  const showCropper = (image: WorkingImage): void => setStep({ name: 'crop', image });
+
+  function setImagePath(path: string | null): void {
+    updateResume(resume.id, ({ personal }) => {
+      personal[`${kind}Uri`] = path;
+    });
+  }
+
+  function finishEditing(path: string): void {
+    setImagePath(path);
+    playHaptic('success');
+    showOverview();
+  }
+
+  async function pickImage(source: ImageSource): Promise<void> {
+    if (!(await services.imagePicker.requestPermission(source))) return setStep({ name: 'denied', source });
+    if (step.name === 'denied') showOverview();
+    const pickedImage = await pickImageForTarget(services.imagePicker, source, target);
+    if (pickedImage) showCropper(await openPickedImage(services, kind, pickedImage));
+  }
+
+  const cropRecoveredImage = useEffectEvent(() => {
+    const recoveredImage = takeRecoveredImage(target);
+    if (recoveredImage) void opening.runTask(() => openPickedImage(services, kind, recoveredImage).then(showCropper));
+  });
+  useEffect(() => cropRecoveredImage(), []);
+
+  return {
+    kind,
+    imagePath: isFileMissing ? null : resume.personal[`${kind}Uri`],
+    isFileMissing,
+    step,
+    isOpening: opening.isRunning,
+    isSaving: saving.isRunning,
+    showOverview,
+    startDrawing: () => setStep({ name: 'draw' }),
+    pickImage: (source) => opening.runTask(() => pickImage(source)),
+    cropStoredImage: (path) => opening.runTask(() => openStoredImage(services, kind, path).then(showCropper)),
+    saveCrop: (image, edit) => saving.runTask(() => storeEditedImage(services, image, edit).then(finishEditing)),
+    saveDrawing: (strokes) => saving.runTask(() => storeDrawnSignature(services, strokes).then(finishEditing)),
+    removeImage: () => setImagePath(null),
+  };
+}
