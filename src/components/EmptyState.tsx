@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
   },
   illustration: { alignItems: 'center', marginBottom: SPACING.md },
-  centered: { textAlign: 'center' },
+  centered: { paddingHorizontal: SPACING.md, textAlign: 'center' },
   actions: { gap: SPACING.md, marginTop: SPACING.md },
 });

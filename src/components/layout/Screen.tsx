@@ -37,7 +37,7 @@ export function Screen({
       {header}
       <View style={styles.fill}>
         {children}
-        <KeyboardStickyView style={styles.overlay}>
+        <KeyboardStickyView pointerEvents="box-none" style={styles.overlay}>
           {floatingButton}
           {isFocused && <TransientSnackbar />}
         </KeyboardStickyView>
@@ -56,6 +56,5 @@ const styles = StyleSheet.create({
     bottom: SPACING.lg,
     left: SPACING.lg,
     gap: SPACING.md,
-    pointerEvents: 'box-none',
   },
 });

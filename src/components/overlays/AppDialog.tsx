@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemeColors } from '../../theme/themes';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -32,11 +31,11 @@ export function AppDialog({ title, message, icon, tone, actions, onClose, childr
 
   return (
     <Overlay onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Animated.View
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
+        <View
           role="dialog"
           aria-label={title}
-          entering={FadeIn.duration(150)}
+
           style={[styles.dialog, dialogStyle]}
         >
           <ScrollView
@@ -58,7 +57,7 @@ export function AppDialog({ title, message, icon, tone, actions, onClose, childr
             {children}
           </ScrollView>
           <View style={styles.actions}>{actions}</View>
-        </Animated.View>
+        </View>
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -70,7 +69,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xxl,
-    pointerEvents: 'box-none',
   },
   dialog: {
     flexShrink: 1,

@@ -38,7 +38,11 @@ export function BottomSheet({
 
   return (
     <Overlay onClose={onClose} isBackdropVisible={isBackdropVisible}>
-      <Animated.View exiting={SlideOutDown.duration(OVERLAY_EXIT_DURATION_MS)} style={styles.container}>
+      <Animated.View
+        pointerEvents="box-none"
+        exiting={SlideOutDown.duration(OVERLAY_EXIT_DURATION_MS)}
+        style={styles.container}
+      >
         <GorhomBottomSheet
           // By default the sheet is one accessibility element, which hides its controls on iOS.
           accessible={false}
@@ -81,7 +85,7 @@ function SheetHandle(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, pointerEvents: 'box-none' },
+  container: { flex: 1 },
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   handle: { alignSelf: 'center', width: 32, height: 4, marginVertical: 10, borderRadius: RADIUS.full },
   header: { gap: 2, paddingHorizontal: SPACING.xxl, paddingTop: SPACING.sm, paddingBottom: SPACING.md },

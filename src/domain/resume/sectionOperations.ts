@@ -1,8 +1,8 @@
-import { omit, without, xor } from 'es-toolkit';
+import { omit, takeRightWhile, without, xor } from 'es-toolkit';
 import { moveItem } from '../moveItem';
 import type { CustomSectionPreset } from './itemSchemas';
 import type { Resume } from './resumeSchema';
-import type { CustomSectionId, SectionId } from './sectionIds';
+import type { CustomSectionId, MovableSectionId, SectionId } from './sectionIds';
 
 export function toggleSectionVisibility(resume: Resume, sectionId: SectionId): Resume {
   return { ...resume, hiddenSections: xor(resume.hiddenSections, [sectionId]) };
@@ -18,11 +18,17 @@ export function renameSection(resume: Resume, sectionId: SectionId, heading: str
   return { ...resume, headingBySectionId: heading ? { ...otherHeadings, [sectionId]: heading } : otherHeadings };
 }
 
+/** Appends `sectionIds`, keeping a declaration and signature that end the resume at its end. */
+export function insertSectionIds(sectionOrder: MovableSectionId[], sectionIds: MovableSectionId[]): MovableSectionId[] {
+  const closingIds = takeRightWhile(sectionOrder, (id) => id === 'declaration' || id === 'signature');
+  return [...without(sectionOrder, ...closingIds), ...sectionIds, ...closingIds];
+}
+
 export function addCustomSection(resume: Resume, sectionId: CustomSectionId, preset: CustomSectionPreset): Resume {
   return {
     ...resume,
     customSections: [...resume.customSections, { id: sectionId, preset, entries: [] }],
-    sectionOrder: [...resume.sectionOrder, sectionId],
+    sectionOrder: insertSectionIds(resume.sectionOrder, [sectionId]),
   };
 }
 

@@ -2,7 +2,7 @@ import type { CreationContext } from '../../domain/creationContext';
 import { MAX_LENGTH } from '../../domain/limits';
 import { createResume } from '../../domain/resume/createResume';
 import type { Resume } from '../../domain/resume/resumeSchema';
-import type { MovableSectionId } from '../../domain/resume/sectionIds';
+import { insertSectionIds } from '../../domain/resume/sectionOperations';
 import type { TemplateDefaults } from '../../domain/resume/templateDefaults';
 import type { Settings } from '../../domain/settings';
 import { ImportError } from '../ImportError';
@@ -43,7 +43,7 @@ export function importJsonResume(
   }
 
   const emptyResume = createResume(getTitle(personal.fullName), template, settings, creationContext);
-  const sectionOrder = insertBeforeDeclaration(
+  const sectionOrder = insertSectionIds(
     emptyResume.sectionOrder,
     customSections.map(({ id }) => id),
   );
@@ -59,8 +59,4 @@ export function importJsonResume(
 
 function getTitle(fullName: string): string {
   return fullName !== '' && fullName.length <= MAX_LENGTH.title ? fullName : 'Imported resume';
-}
-
-function insertBeforeDeclaration(sectionOrder: MovableSectionId[], sectionIds: MovableSectionId[]): MovableSectionId[] {
-  return sectionOrder.flatMap((sectionId) => (sectionId === 'declaration' ? [...sectionIds, sectionId] : sectionId));
 }

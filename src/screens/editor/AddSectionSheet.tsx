@@ -56,7 +56,7 @@ export function AddSectionSheet({ resumeId, onClose }: AddSectionSheetProps): Re
   }
 
   return (
-    <BottomSheet title="Add section" subtitle="It goes last. Drag it wherever you like." onClose={onClose}>
+    <BottomSheet title="Add section" subtitle="It goes near the end. Drag it wherever you like." onClose={onClose}>
       {PRESETS.map(({ preset, description }) => (
         <ListRow
           key={preset}
