@@ -13,7 +13,9 @@ import { SPACING } from '../../theme/tokens';
 import { getFixHref } from './getFixHref';
 
 function getTargetIcon(resume: Resume, target: FixTarget): IconName {
-  return target.kind === 'style' ? 'file-multiple-outline' : getSectionLabels(resume, target.sectionId).icon;
+  if (target.kind === 'style') return 'file-multiple-outline';
+  if (target.fieldName?.startsWith('details.')) return 'format-list-bulleted';
+  return getSectionLabels(resume, target.sectionId).icon;
 }
 
 export function FindingRow({ resume, finding }: { resume: Resume; finding: Finding }): ReactNode {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AppButton } from '../../components/controls/AppButton';
@@ -15,7 +16,8 @@ import type { JobAdEditor } from './useJobAdEditor';
 const TALL_SCREEN_HEIGHT = 780;
 
 export function JobAdForm({ resume, editor }: { resume: Resume; editor: JobAdEditor }): ReactNode {
-  const lineCount = useWindowDimensions().height >= TALL_SCREEN_HEIGHT ? 10 : 5;
+  const lineCount = useWindowDimensions().height >= TALL_SCREEN_HEIGHT ? 9 : 4;
+  const isEmpty = useWatch({ control: editor.form.control, compute: ({ jobDescription }) => jobDescription === '' });
   return (
     <>
       <FormCard>
@@ -43,7 +45,12 @@ export function JobAdForm({ resume, editor }: { resume: Resume; editor: JobAdEdi
         />
         <View style={styles.actions}>
           <AppButton variant="text" icon="content-paste" label="Paste" onPress={editor.pasteAd} />
-          <AppButton variant="text" label="Clear" onPress={editor.clearAd} />
+          <AppButton
+            variant="text"
+            label="Clear"
+            isDisabled={isEmpty && resume.jobDescription === ''}
+            onPress={editor.clearAd}
+          />
         </View>
       </FormCard>
       <NoticeCard
@@ -56,7 +63,7 @@ export function JobAdForm({ resume, editor }: { resume: Resume; editor: JobAdEdi
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  introduction: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, marginBottom: SPACING.xs },
   text: { flex: 1, gap: SPACING.xs },
   actions: {
     flexDirection: 'row',

@@ -2,9 +2,9 @@ import type { Resume } from '../../resume/resumeSchema';
 import type { Finding } from '../finding';
 import { listBullets } from './jobBullets';
 
-// "I" counts only where a clause starts, which excludes "Phase I trial" and "I/O".
+// Excludes the numeral in "Phase I trial" and the letter in "I/O".
 const SUBJECT_PATTERN =
-  /(?:^\W*|[.,;:!?] |\b(?:and|but|so|as|that|which|where|when|while|after|before|because) )(I)(?=['’]| [a-z])/;
+  /(?:^| )(?<!\b(?:[Pp]hase|[Ll]evel|[Tt]ype|[Tt]ier|[Ss]tage|[Cc]lass|[Pp]art|Title|Division|Algebra|Calculus) )(I)(?=['’]| (?!and |or |to |in |for )[a-z])/;
 // A capitalized pronoun counts only where a sentence starts, which excludes names such as "the My Account page".
 const SENTENCE_START_PATTERN = /(?:^\W*|[.!?] )(My|We|Our)(?=['’ ])/;
 const LOWERCASE_PATTERN = /(?:^| )(my|me|myself|we|our)(?=$|['’ ,;!]|\.(?!\w))/;

@@ -1,0 +1,25 @@
+import { buildExperience, buildResume } from '../../../../tests/support/builders';
+import { findRepeatedVerbs } from './findRepeatedVerbs';
+
+const findInBullets = (...details: string[]) =>
+  findRepeatedVerbs(buildResume({ experience: [buildExperience({ id: 'job', role: 'Analyst', details })] }));
+
+it('passes a verb that starts two bullets', () => {
+  expect(findInBullets('Led sales.', 'Led hiring.', 'Built reports.')).toEqual([]);
+});
+
+it('reports a repeated verb once, at its third use', () => {
+  expect(findInBullets('Led sales.', 'led hiring.', 'Led audits.', 'Led events.')).toMatchObject([
+    { message: '“Led” starts 4 bullets. Reword Analyst, bullet 3.', target: { fieldName: 'details.2.text' } },
+  ]);
+});
+
+it('counts across jobs', () => {
+  const experience = ['Led sales.', 'Led hiring.', 'Led audits.'].map((text) => buildExperience({ details: [text] }));
+
+  expect(findRepeatedVerbs(buildResume({ experience }))).toHaveLength(1);
+});
+
+it('ignores bullets that start with a number', () => {
+  expect(findInBullets('10 hires.', '10 audits.', '10 events.')).toEqual([]);
+});
