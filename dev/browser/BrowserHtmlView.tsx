@@ -3,7 +3,7 @@ import { flushSync } from 'react-dom';
 import { REPLACE_DOCUMENT_SCRIPT } from '../../src/platform/webView/replaceDocumentScript';
 import { useLiveDocument } from '../../src/platform/webView/useLiveDocument';
 import type { HtmlViewProps } from '../../src/services/interfaces/views';
-import { listenForZoom } from './listenForZoom';
+import { enableFrameZoom } from './enableFrameZoom';
 
 // The preview runs the script that a phone injects into its web view.
 const replaceDocument = new Function(`return ${REPLACE_DOCUMENT_SCRIPT}`)();
@@ -26,15 +26,7 @@ export function BrowserHtmlView({
   function handleFrameLoad(): void {
     const frameWindow = frameRef.current?.contentDocument?.defaultView;
     if (!frameWindow) return;
-    // An iframe ignores the viewport tag, so this sheet keeps the layout width while zooming narrows the frame.
-    const viewportSheet = new frameWindow.CSSStyleSheet();
-    frameWindow.document.adoptedStyleSheets = [viewportSheet];
-    const applyZoom = (nextZoom: number): void => {
-      viewportSheet.replaceSync(`html { width: ${nextZoom * 100}vw; scrollbar-width: none; user-select: none; }`);
-      flushSync(() => setZoom(nextZoom));
-    };
-    applyZoom(1);
-    listenForZoom(frameWindow, applyZoom);
+    enableFrameZoom(frameWindow, (nextZoom) => flushSync(() => setZoom(nextZoom)));
     frameWindow.addEventListener('click', (event) => event.preventDefault());
     handleInitialLoad();
   }

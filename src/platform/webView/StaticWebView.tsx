@@ -2,6 +2,9 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView, type WebViewProps } from 'react-native-webview';
 
+// iOS turns phone numbers into links by default. The library warns when this array's identity changes.
+const DATA_DETECTOR_TYPES: WebViewProps['dataDetectorTypes'] = ['none'];
+
 interface StaticWebViewProps extends Pick<WebViewProps, 'onLoad' | 'onMessage' | 'scrollEnabled'> {
   ref: Ref<WebView>;
   html: string;
@@ -22,7 +25,7 @@ export function StaticWebView({ html, onRendererTerminated, ...webViewProps }: S
       onContentProcessDidTerminate={onRendererTerminated}
       textZoom={100}
       contentMode="mobile"
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={DATA_DETECTOR_TYPES}
       textInteractionEnabled={false}
       automaticallyAdjustContentInsets={false}
       style={styles.webView}

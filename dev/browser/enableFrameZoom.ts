@@ -4,17 +4,26 @@ const DOUBLE_CLICK_ZOOM = 2;
 const MAX_ZOOM = 4;
 const ZOOM_PER_WHEEL_PX = 0.01;
 
+// An iframe ignores the viewport tag, so this keeps the layout width while zooming narrows the frame.
+function createViewportCss(zoom: number): string {
+  return `html { width: ${zoom * 100}vw; scrollbar-width: none; user-select: none; }`;
+}
+
 /**
  * Zooms `frameWindow` around the pointer on a double click, a double tap or a trackpad pinch.
- * `applyZoom` must resize the frame synchronously.
+ * `resizeFrame` must resize the frame synchronously.
  */
-export function listenForZoom(frameWindow: Window, applyZoom: (zoom: number) => void): void {
+export function enableFrameZoom(frameWindow: typeof window, resizeFrame: (zoom: number) => void): void {
   let zoom = 1;
+  const viewportSheet = new frameWindow.CSSStyleSheet();
+  viewportSheet.replaceSync(createViewportCss(zoom));
+  frameWindow.document.adoptedStyleSheets = [viewportSheet];
 
   function zoomAtPointer(nextZoom: number, { pageX, pageY, clientX, clientY }: MouseEvent): void {
     const ratio = zoom / nextZoom;
     zoom = nextZoom;
-    applyZoom(zoom);
+    viewportSheet.replaceSync(createViewportCss(zoom));
+    resizeFrame(zoom);
     frameWindow.scrollTo(pageX - clientX * ratio, pageY - clientY * ratio);
   }
 
