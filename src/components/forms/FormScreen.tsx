@@ -19,6 +19,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends PropsWithC
   draftId: DraftId;
   /** Called once with valid values. The screen then closes. */
   onSave: (output: Output) => void;
+  /** Shown in the header, before Save. */
+  headerAction?: ReactNode;
   footer?: ReactNode;
   keyboardToolbarHeight?: number;
 }
@@ -29,6 +31,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   form,
   draftId,
   onSave,
+  headerAction,
   footer,
   keyboardToolbarHeight,
   children,
@@ -50,6 +53,7 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   const header = (
     <AppHeader leading="close" title={title}>
+      {headerAction}
       <HeaderButton label="Save" onPress={handleSubmit} />
     </AppHeader>
   );

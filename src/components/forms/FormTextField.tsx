@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from './TextField';
 import { useFormField } from './useFormField';
 import type { SchemaForm } from './useSchemaForm';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'ref' | 'value' | 'errorMessage' | 'onBlur'
 > {
@@ -30,7 +30,8 @@ export function FormTextField<Values extends FieldValues, Output>({
     : {};
 
   function handleBlur(): void {
-    if (normalizeText) onChange(normalizeText(value));
+    const normalizedText = normalizeText?.(value) ?? value;
+    if (normalizedText !== value) onChange(normalizedText);
     onBlur();
   }
 

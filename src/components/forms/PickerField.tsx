@@ -53,7 +53,7 @@ export function PickerField({
             <AppText
               variant="bodyLarge"
               color={text === null || isDisabled ? 'onSurfaceVariant' : 'onSurface'}
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.text}
             >
               {text ?? placeholder}

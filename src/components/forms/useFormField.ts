@@ -1,4 +1,4 @@
-import { use, useImperativeHandle, useRef, type RefObject } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, type RefObject } from 'react';
 import { useController, type FieldPath, type FieldPathValue, type FieldValues } from 'react-hook-form';
 import type { TextInput, View } from 'react-native';
 import { ScrollToFieldContext } from './FormScrollView';
@@ -24,6 +24,18 @@ export function useFormField<Values extends FieldValues, Output, Name extends Fi
   const scrollToField = use(ScrollToFieldContext);
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
+  const { getValues, trigger } = form;
+
+  // Imported or pasted text can be invalid before the user has touched the field.
+  useEffect(() => {
+    if (getValues(name)) void trigger(name);
+  }, [getValues, trigger, name]);
+
+  function handleChange(newValue: unknown): void {
+    onChange(newValue);
+    // The form revalidates only touched fields, and a field that was flagged on mount is untouched.
+    if (fieldState.invalid) void trigger(name);
+  }
 
   useImperativeHandle(registerFocusHandle, () => ({
     focus: (): void => {
@@ -34,5 +46,5 @@ export function useFormField<Values extends FieldValues, Output, Name extends Fi
     },
   }));
 
-  return { value, errorMessage: fieldState.error?.message, onChange, onBlur, containerRef, inputRef };
+  return { value, errorMessage: fieldState.error?.message, onChange: handleChange, onBlur, containerRef, inputRef };
 }

@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 import { playHaptic } from '../../services/playHaptic';
 import { AppButton } from '../controls/AppButton';
+import { AppChip } from '../controls/AppChip';
+import { ChipRow } from '../controls/ChipRow';
 import { TextField, type TextFieldProps } from '../forms/TextField';
 import { AppDialog } from './AppDialog';
 
@@ -11,6 +13,8 @@ interface TextPromptDialogProps extends Pick<
 > {
   title: string;
   initialText: string;
+  /** Shown as chips that fill the field. */
+  suggestions?: string[];
   schema: z.ZodType<string, string>;
   onSave: (text: string) => void;
   onClose: () => void;
@@ -20,6 +24,7 @@ interface TextPromptDialogProps extends Pick<
 export function TextPromptDialog({
   title,
   initialText,
+  suggestions = [],
   schema,
   onSave,
   onClose,
@@ -54,6 +59,18 @@ export function TextPromptDialog({
         onChangeText={setText}
         onSubmitEditing={handleSave}
       />
+      {suggestions.length > 0 && (
+        <ChipRow>
+          {suggestions.map((suggestion) => (
+            <AppChip
+              key={suggestion}
+              label={suggestion}
+              isSelected={suggestion === text}
+              onPress={() => setText(suggestion)}
+            />
+          ))}
+        </ChipRow>
+      )}
     </AppDialog>
   );
 }

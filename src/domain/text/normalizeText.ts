@@ -21,3 +21,7 @@ export function normalizeMultiline(text: string): string {
 export function normalizeContactText(text: string): string {
   return normalizeSingleLine(text.replace(/\p{Cf}/gu, ''));
 }
+
+export function hasLineBreak(text: string): boolean {
+  return LINE_BREAK_PATTERN.test(text);
+}
