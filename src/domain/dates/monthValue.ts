@@ -40,3 +40,9 @@ export function isMonthBefore(monthValue: string, otherMonthValue: string): bool
 export function getMonthValue(date: Date): string {
   return format(date, 'yyyy-MM');
 }
+
+/** Includes both ends. A period with a missing or free-text end contains nothing. */
+export function isMonthInPeriod(monthValue: string, startMonth: string, endMonth: string): boolean {
+  if (!parseMonthValue(startMonth) || !parseMonthValue(endMonth)) return false;
+  return !isMonthBefore(monthValue, startMonth) && !isMonthBefore(endMonth, monthValue);
+}

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_LENGTH } from '../limits';
 import { normalizeMultiline, normalizeSingleLine } from '../text/normalizeText';
 
-function createTextSchema(normalizeText: (text: string) => string, maxLength: number): z.ZodString {
+export function createTextSchema(normalizeText: (text: string) => string, maxLength: number): z.ZodString {
   return z.string().overwrite(normalizeText).max(maxLength, `Shorten this to ${maxLength} characters or fewer`);
 }
 
@@ -21,3 +21,5 @@ export function convertEmptyToNull(text: string): string | null {
 
 /** The title of a resume or a cover letter. */
 export const titleSchema = createLineSchema(MAX_LENGTH.title).min(1, 'Enter a title');
+
+export const nullableLineSchema = createLineSchema().transform(convertEmptyToNull);

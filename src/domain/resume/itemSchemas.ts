@@ -8,7 +8,7 @@ const listItemSchema = z.object({
 });
 
 /** Month values are `YYYY-MM` or `YYYY`. An import can also leave free text, which prints unchanged. */
-const periodSchema = z.object({
+export const periodSchema = z.object({
   startMonth: z.string().nullable(),
   endMonth: z.string().nullable(),
   current: z.boolean(),

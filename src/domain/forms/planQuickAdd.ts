@@ -1,0 +1,40 @@
+import { compact, uniqWith } from 'es-toolkit';
+import { isSameName } from '../text/isSameName';
+import { splitBullets } from '../text/splitBullets';
+import { createUniqueNameSchema } from './createUniqueNameSchema';
+
+// The Latin, Arabic and two CJK commas.
+const COMMAS = ',،，、';
+
+export interface QuickAddPlan {
+  acceptedNames: string[];
+  /** Duplicates, over-long names and names beyond the capacity. */
+  rejectedNames: string[];
+  /** Why the first invalid name was rejected. */
+  errorMessage?: string;
+}
+
+function splitOutsideParentheses(line: string): string[] {
+  const names = [''];
+  let depth = 0;
+  for (const character of line) {
+    if (character === '(') depth += 1;
+    if (character === ')') depth = Math.max(0, depth - 1);
+    if (depth === 0 && COMMAS.includes(character)) names.push('');
+    else names[names.length - 1] += character;
+  }
+  return compact(names.map((name) => name.trim()));
+}
+
+/** Splits `text` on commas and lines, and accepts at most `capacity` valid names that are not in `existingNames`. */
+export function planQuickAdd(text: string, existingNames: readonly string[], capacity: number): QuickAddPlan {
+  const nameSchema = createUniqueNameSchema(existingNames);
+  const plan: QuickAddPlan = { acceptedNames: [], rejectedNames: [] };
+  for (const name of uniqWith(splitBullets(text).flatMap(splitOutsideParentheses), isSameName)) {
+    const { error } = nameSchema.safeParse(name);
+    if (error || plan.acceptedNames.length >= capacity) plan.rejectedNames.push(name);
+    else plan.acceptedNames.push(name);
+    plan.errorMessage ??= error?.issues[0]?.message;
+  }
+  return plan;
+}

@@ -1,0 +1,3 @@
+export function isSameName(name: string, otherName: string): boolean {
+  return name.toLowerCase() === otherName.toLowerCase();
+}
