@@ -1,0 +1,1 @@
+export { DeclarationScreen as default } from '../../../src/screens/sections/personal/DeclarationScreen';

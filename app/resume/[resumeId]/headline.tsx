@@ -1,0 +1,1 @@
+export { HeadlineScreen as default } from '../../../src/screens/sections/personal/HeadlineScreen';

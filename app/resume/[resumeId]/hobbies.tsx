@@ -1,0 +1,1 @@
+export { HobbiesScreen as default } from '../../../src/screens/sections/hobbies/HobbiesScreen';
