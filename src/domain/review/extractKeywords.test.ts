@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readJobAds } from '../../../dev/jobAds/readJobAds';
 import { extractKeywords } from './extractKeywords';
 
@@ -58,11 +58,17 @@ describe('what is not a keyword', () => {
     ['benefits without a heading', 'You know SQL. We offer coaching and a MacBook.'],
     ['an equal-opportunity notice', 'You know SQL. We are an equal opportunity employer under the ADA and EEOC rules.'],
     ['places', 'You know SQL and live in San Diego, CA, or London, UK.'],
+    ['a state code that is also a term', 'You know SQL and live in Hartford, CT.'],
+    ['words that look like abbreviations', 'You know SQL and work 12 hr shifts, paid bi-weekly.'],
     ['the employer', 'Summit Payroll is hiring. At Summit Payroll you will write SQL.'],
     ['an employer that is also a tool', 'Shopify is looking for an analyst who knows SQL.'],
     ['addresses', 'You know SQL. See https://example.com/python or write to java@example.com.'],
   ])('leaves out %s', (_kind, adText) => {
     expect(extractKeywords(adText)).toEqual(['SQL']);
+  });
+
+  it('leaves out a word too long to be a skill', () => {
+    expect(extractKeywords(`Experience with ${'x'.repeat(200)}`)).toEqual([]);
   });
 
   it('reads requirements that follow the benefits', () => {

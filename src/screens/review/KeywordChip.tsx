@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { useThemeColors } from '../../theme/themes';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS } from '../../theme/tokens';
 
 /** A keyword that cannot be pressed. */
 export function KeywordChip({ keyword, isMatched }: { keyword: string; isMatched: boolean }): ReactNode {

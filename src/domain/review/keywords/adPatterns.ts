@@ -16,7 +16,8 @@ export const HEADINGS: [section: AdSection, pattern: string][] = [
       about you, who you are,
       what you(?:'ll| will)? (?:need|bring|have), (?:what|who) we(?:'re| are) looking for, you(?:'ll| will)? (?:have|bring|need),
       (?:must|nice|good)[ -](?:to[ -])?haves?, essential, desirable, preferred, required, experience, education, bonus points,
-      person specification, (?:the )?ideal candidate, your (?:profile|background), (?:our )?tech stack,
+      person specification, (?:the )?ideal candidate, your (?:profile|background|toolkit|skills|experience), what it takes,
+      you (?:might|may) be a [\\w ]{3,30}, (?:our )?tech stack,
       (?:ihr|dein|votre) profil, anforderungen, profil recherché, compétences, requisitos, perfil, qualificações
     `),
   ],
@@ -25,7 +26,8 @@ export const HEADINGS: [section: AdSection, pattern: string][] = [
     joinAlternatives(`
       (?:(?:key|main|your|job|essential|primary) )?(?:responsibilities|duties|tasks|functions)(?: (?:and|&) \\w+)?,
       (?:about )?(?:the|this|your) (?:role|job|position|opportunity), what you(?:'ll| will) (?:do|be doing),
-      (?:job|position|role) (?:description|summary|overview|purpose), day[ -]to[ -]day,
+      (?:job|position|role) (?:description|summary|overview|purpose), day[ -]to[ -]day, your impact,
+      in (?:this|your) role\\W+you will,
       (?:ihre |deine )?aufgaben, (?:vos )?missions, funciones, responsabilidades, atividades
     `),
   ],
@@ -33,7 +35,8 @@ export const HEADINGS: [section: AdSection, pattern: string][] = [
     'benefits',
     joinAlternatives(`
       (?:(?:our|the|your|employee|company) )?(?:\\w+ (?:and|&) )?(?:benefits|perks)(?: (?:and|&) \\w+| include)?,
-      (?:what )?we (?:can )?offer(?: you)?, our offer, what(?:'s| is) (?:in it for you|on offer), what you(?:'ll| will)? get, in return,
+      (?:what )?we (?:can )?offer(?: you)?, our offer, life at [\\w ]{2,30}, the good stuff,
+      what(?:'s| is) (?:in it for you|on offer), what you(?:'ll| will)? get, in return,
       why (?:join|work|you'll love)[\\w ]{0,30}, compensation, (?:total )?rewards, (?:the )?package, how to apply,
       (?:application|interview|hiring) process, equal (?:employment )?opportunit[\\w ]{1,20}, eeo statement,
       physical (?:demands|requirements), work(?:ing)? (?:conditions|environment),
@@ -57,9 +60,11 @@ export const BOILERPLATE_PATTERN = new RegExp(
     benefits (?:include|package), (?:full|great|excellent|comprehensive) benefits, competitive (?:pay|compensation|rate|wage),
     pay (?:range|rate), total compensation, \\d/(?:hour|hr|month|year), (?:per|an) (?:hour|annum)\\b, 40[13] ?\\(?[kb], (?:health|medical|dental|vision|life) (?:insurance|cover|assurance|benefits),
     dental\\W+(?:and )?vision, private (?:health|medical), paid (?:time off|holiday|vacation|training|sick), pto\\b,
-    (?:annual|parental|sick|maternity) leave, days'? (?:of )?(?:holiday|vacation), (?:company|generous|workplace) pension,
+    (?:annual|parental|sick|maternity) leave, (?:days|weeks)'? (?:of )?(?:holiday|vacation),
+    (?:company|generous|workplace) pension,
     pension (?:scheme|plan|contribution), retirement (?:plan|savings), tuition (?:reimbursement|assistance), stock options,
     (?:sign.on|signing|annual|referral) bonus, (?:staff|employee) (?:discount|assistance), gym membership, free parking,
+    wellness (?:account|program|stipend), (?:car|phone|tool|learning) (?:allowance|budget|stipend), not discriminate,
     equal (?:employment )?opportunit, affirmative action, regardless of, without regard, sexual orientation, veteran status,
     reasonable (?:accommodation|adjustment), (?:encourage|welcome)s? applica, committed to (?:diversity|equality|creating|building),
     background check, drug.(?:free|screen|test), e-verify, (?:authorized|eligible|right) to work, visa sponsorship,
@@ -80,9 +85,11 @@ const SKILL_CUE = joinAlternatives(`
 /** Matches a sentence that asks for a skill. */
 export const SKILL_REQUEST_PATTERN = new RegExp(`\\b${SKILL_CUE}\\b`, 'i');
 
+const HANDS_ON_VERB = '(?:repair|install|operate|perform|prepare|conduct|troubleshoot)s?';
+
 /** Matches text that ends where a list of skills begins. */
 export const LIST_INTRODUCTION_PATTERN = new RegExp(
-  `\\b(?:${SKILL_CUE}|such as|including|using|e\\.g|ideally|preferably)(?:\\W+\\w{1,3})?\\W*$`,
+  `\\b(?:${SKILL_CUE}|${HANDS_ON_VERB}|such as|including|using|use|e\\.g|ideally|preferably)(?:\\W+\\w{1,3})?\\W*$`,
   'i',
 );
 

@@ -8,7 +8,7 @@ export interface Span {
 }
 
 /** Why a span may be a keyword. */
-export type Evidence = 'knownTerm' | 'broadTerm' | 'name' | 'skillPhrase' | 'listedPhrase' | 'listedWord';
+export type Evidence = 'knownTerm' | 'broadTerm' | 'name' | 'skillPhrase' | 'likelyPhrase' | 'shortWord';
 
 export interface Candidate extends Span {
   text: string;

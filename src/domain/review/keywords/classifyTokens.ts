@@ -11,6 +11,9 @@ export interface AdToken extends Token {
   isSkillNoun: boolean;
 }
 
+// Adverbs and praising adjectives: "quickly", "spotless", "thoughtful".
+const MODIFIER_SUFFIX_PATTERN = /^[a-z]{3,}(?:[^bp]ly|less|ful|able)$/;
+
 const genericStems = new Set(parseWordList(GENERIC_WORDS + FOREIGN_GENERIC_WORDS).map(stemWord));
 const skillNouns = new Set(parseWordList(SKILL_NOUNS));
 
@@ -21,7 +24,8 @@ export function classifyTokens(tokens: Token[], language: AdLanguage): AdToken[]
     return {
       ...token,
       isStopWord,
-      isSpecific: isWord && !isStopWord && !genericStems.has(stemWord(token.word)),
+      isSpecific:
+        isWord && !isStopWord && !MODIFIER_SUFFIX_PATTERN.test(token.text) && !genericStems.has(stemWord(token.word)),
       isSkillNoun: language.isEnglish && skillNouns.has(token.word),
     };
   });

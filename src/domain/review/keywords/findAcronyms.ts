@@ -2,7 +2,7 @@ import { type Candidate, getSpanText } from './candidate';
 import type { AdToken } from './classifyTokens';
 
 // "NIHSS", "EHCPs" and "AS9100", or a product name with an inner capital such as "PointClickCare".
-const ACRONYM_PATTERN = /^(?:[A-Z][A-Z&\d]{2,5}s?|[A-Z]?[a-z]{1,12}[A-Z][A-Za-z]+)$/;
+const ACRONYM_PATTERN = /^(?:[A-Z][A-Z&\d]{2,6}s?|[A-Z]?[a-z]{1,12}[A-Z][A-Za-z]+)$/;
 const STANDARD_NUMBER_PATTERN = /^\d{2,5}[A-Z]?$/;
 
 function isUpperCaseWord(token: AdToken | undefined): boolean {

@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
 import { type Candidate, listIndexes } from './candidate';
-import { type AdToken, classifyTokens } from './classifyTokens';
+import { classifyTokens } from './classifyTokens';
 import type { AdLanguage } from './detectLanguage';
 import { findAcronyms } from './findAcronyms';
 import { findKnownTerms } from './findKnownTerms';

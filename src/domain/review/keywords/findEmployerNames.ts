@@ -7,7 +7,10 @@ const SENTENCE_START = '(?:^|[.!?:] )';
 // What these capture is the employer even when it is also a tool, as in "Shopify is hiring".
 const CERTAIN_PATTERNS = [
   new RegExp(`${SENTENCE_START}(${NAME}) (?:(?:is|are) (?:now )?(?:hiring|seeking|looking|recruiting)|seeks)`, 'gim'),
-  new RegExp(String.raw`\b(${NAME}),? (?:Inc|Ltd|LLC|LLP|GmbH|Limited|Corp|Pvt|INC|LTD)\b`, 'g'),
+  new RegExp(
+    String.raw`\b(${NAME}),? (?:Inc|Ltd|LLC|LLP|GmbH|Limited|Corp|Pvt|INC|LTD|Academy|Clinic|Hospital|Hotel|Trust)\b`,
+    'g',
+  ),
   new RegExp(`^(?:About|ABOUT|Company:|Employer:) (${NAME})`, 'gm'),
 ];
 

@@ -5,9 +5,18 @@ import { getTermByKey, getTermByVerbPhrase, type Term } from './termIndex';
 
 const MAX_TERM_WORD_COUNT = 5;
 
-/** A one-word term in the plural means something else in the singular: "economics", "collections". */
-function lacksPlural(token: AdToken, { spelling }: Term): boolean {
-  return /^[a-z]+s$/.test(spelling) && !/s$/i.test(token.text);
+/** Whether the single token at `index` only looks like `term`. */
+function hasOtherMeaning(tokens: AdToken[], index: number, { spelling }: Term): boolean {
+  const [previousToken, token, nextToken] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (!token) return true;
+  if (isAmbiguousName(token.word)) return !isUsedAsName(tokens, index);
+  // "economic" is not "economics", and "data collection" is not "collections".
+  if (/^[a-z]+s$/.test(spelling)) return !/s$/i.test(token.text);
+  // "12 hr" is not "HR", "bi-weekly" is not "BI", and the Portuguese "sem" is not "SEM".
+  const differsFromAcronym = /^[A-Z]{2,3}$/.test(spelling) && token.text !== spelling;
+  return (
+    differsFromAcronym && (token.isStopWord || /\d$/.test(previousToken?.text ?? '') || nextToken?.separator === '-')
+  );
 }
 
 function findLongestTerm(tokens: AdToken[], startIndex: number): Candidate | null {
@@ -18,7 +27,7 @@ function findLongestTerm(tokens: AdToken[], startIndex: number): Candidate | nul
     if (!token || (key && !token.continuesPhrase)) break;
     key = key ? `${key} ${token.word}` : token.word;
     const term = getTermByKey(key);
-    if (!term || lacksPlural(token, term) || (isAmbiguousName(key) && !isUsedAsName(tokens, index))) continue;
+    if (!term || (index === startIndex && hasOtherMeaning(tokens, index, term))) continue;
     const evidence = term.isBroad ? 'broadTerm' : 'knownTerm';
     longestTerm = { startIndex, endIndex: index + 1, text: term.spelling, evidence };
   }

@@ -11,11 +11,21 @@ interface PhraseContext {
 }
 
 const MAX_PHRASE_WORD_COUNT = 3;
+const MAX_EVERYDAY_WORD_LENGTH = 7;
+const ACTIVITY_SUFFIX_PATTERN = /(?:ing|tion)$/;
+const TOOL_PREPOSITIONS = new Set(['with', 'via', 'through']);
 const WORDS_BEFORE_VERB = new Set(['to', 'will', 'that', 'who', 'can', 'must']);
 const WORDS_AFTER_SKILL = new Set(['experience', 'skill', 'knowledge', 'expertise', 'required', 'preferred']);
 
 function endsInSkillNoun(tokens: AdToken[], { startIndex, endIndex }: Span): boolean {
   return endIndex - startIndex > 1 && tokens[endIndex - 1]?.isSkillNoun === true;
+}
+
+/** True for "monitoring with Crashlytics", and false for "work with Finance". */
+function followsToolPreposition(tokens: AdToken[], { startIndex }: Span): boolean {
+  const [noun, preposition] = [tokens[startIndex - 2], tokens[startIndex - 1]];
+  if (!noun || !preposition) return false;
+  return TOOL_PREPOSITIONS.has(preposition.word) && (noun.isSpecific || noun.isSkillNoun);
 }
 
 function getEvidence(tokens: AdToken[], span: Span, { isListed, hasKnownTerm }: PhraseContext): Evidence | null {
@@ -26,13 +36,15 @@ function getEvidence(tokens: AdToken[], span: Span, { isListed, hasKnownTerm }: 
 
   const nextToken = tokens[span.endIndex];
   const nextWord = nextToken?.separator === ' ' && !nextToken.isStopWord ? nextToken.word : '';
-  if (!isSingleWord && WORDS_AFTER_SKILL.has(nextWord)) return 'listedPhrase';
-  if (!isListed) return null;
-  if (span.startIndex > 0 && words.every(({ text }) => /^[A-ZÄÖÜ]/.test(text))) return 'name';
+  if (!isSingleWord && WORDS_AFTER_SKILL.has(nextWord)) return 'likelyPhrase';
+  const isName = span.startIndex > 0 && words.every(({ text }) => /^[A-ZÄÖÜ]/.test(text));
+  if (isName) return isListed || followsToolPreposition(tokens, span) ? 'name' : null;
+  const namesActivity = !isSingleWord && ACTIVITY_SUFFIX_PATTERN.test(getSpanText(tokens, span));
+  if (!isListed && !namesActivity) return null;
   // The phrase only modifies a generic noun, as in "industrial settings".
   if (nextWord && !WORDS_AFTER_SKILL.has(nextWord)) return null;
   if (hasKnownTerm) return 'skillPhrase';
-  return isSingleWord ? 'listedWord' : 'listedPhrase';
+  return getSpanText(tokens, span).length <= MAX_EVERYDAY_WORD_LENGTH ? 'shortWord' : 'likelyPhrase';
 }
 
 /** Whether the sentence is an item under a heading and has nothing but noun phrases: "Suturing and splinting". */

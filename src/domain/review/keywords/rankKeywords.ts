@@ -11,6 +11,7 @@ export interface Mention {
   section: AdSection;
 }
 
+const MAX_KEYWORD_LENGTH = 50;
 const MIN_KEYWORD_COUNT = 10;
 const MAX_KEYWORD_COUNT = 25;
 /** A keyword with a lower score only fills the list up to `MIN_KEYWORD_COUNT`. */
@@ -22,8 +23,8 @@ const WEIGHT_BY_EVIDENCE: Record<Evidence, number> = {
   knownTerm: 3,
   name: 2.5,
   skillPhrase: 2,
-  listedPhrase: 1.8,
-  listedWord: 1.55,
+  likelyPhrase: 1.8,
+  shortWord: 1.55,
   broadTerm: 1.3,
 };
 const WEIGHT_BY_SECTION: Record<AdSection, number> = {
@@ -57,7 +58,8 @@ function capitalizeKeyword(text: string): string {
 
 /** Merges the mentions of each keyword and returns the keywords with the highest scores, highest first. */
 export function rankKeywords(mentions: Mention[]): string[] {
-  return Object.values(groupBy(mentions, getMeaningKey))
+  const shortMentions = mentions.filter(({ text }) => text.length <= MAX_KEYWORD_LENGTH);
+  return Object.values(groupBy(shortMentions, getMeaningKey))
     .flatMap(scoreMentions)
     .sort((keyword, otherKeyword) => otherKeyword.score - keyword.score)
     .filter(({ score }, index) => score >= (index < MIN_KEYWORD_COUNT ? MIN_SCORE : CONFIDENT_SCORE))

@@ -5,6 +5,8 @@ const PUNCTUATED_HEADING_PATTERN = new RegExp(` (?:${ANY_HEADING}) ?[:•?]`, 'g
 const BARE_HEADING_PATTERN =
   / (?:Benefits|Perks|Requirements|Qualifications|Responsibilities)(?= [A-Z\d$£€])(?! (?:Admin|Analyst|Coordinator|Manager|Specialist))/g;
 const ADDRESS_PATTERN = /\b(?:https?:\/\/|www\.)\S+|\b[\w.-]{1,64}@\S+|(?:^|\s)#[a-z][\w-]*/gi;
+// The state codes that are also vocabulary terms, as in "Hartford, CT".
+const STATE_CODE_PATTERN = /\b([A-Z][a-z]+), (?:AR|CT)\b/g;
 // Bullet glyphs, arrows, dingbats, Word's private-use bullets, emoji, and a spaced ASCII bullet.
 const BULLET_PATTERN = /[·|\u2022\u2023\u2043\u2190-\u2bff\ud800-\udfff\uf000-\uf8ff]| [*–—-] (?![$£€])/g;
 const SENTENCE_END_PATTERN = /[\n•]|[!?] |(?<!\b(?:e\.g|i\.e|incl|st|dr))\.(?: |$)/im;
@@ -20,6 +22,7 @@ function isolateHeading(heading: string): string {
 export function splitPastedText(adText: string): string[] {
   return adText
     .replace(ADDRESS_PATTERN, ' ')
+    .replace(STATE_CODE_PATTERN, '$1')
     .replaceAll('’', "'")
     .replace(MARKUP_PATTERN, '')
     .replace(/[^\S\n]+/g, ' ')

@@ -23,11 +23,11 @@ stand start stay strengthen submit succeed suit supervise support teach test thi
 treat try turn understand undertake update use utilize verify visit walk want welcome win work write built led held
 accelerate advocate anticipate automate bend calibrate coach compile connect convert craft cultivate emphasize empower
 evolve explore forecast initiate iterate make mentor navigate negotiate nurture post pull push refine streamline take
-transform troubleshoot
+transform troubleshoot access adjust assemble reconcile
 
 able accurate active additional advanced ambitious annual applicable appropriate available basic best better big broad
 busy capable clean clear comfortable commercial common competent competitive complex comprehensive confident consistent
-continuous core creative critical cross current daily dedicated deep demonstrable dependable desirable detailed different
+continuous core creative critical cross current daily dedicated deep demonstrable desirable detailed different
 diverse due dynamic eager early easy effective efficient eligible energetic enthusiastic entire equivalent essential
 excellent exceptional exciting existing expert extensive external extra familiar fast first flexible fluent formal
 frequent fresh friendly full functional further future general genuine global good great hands happy hard heavy helpful
@@ -55,6 +55,7 @@ sense service setting shift site skill software solution someone stack staff sta
 success suite summary system task team technique technology term thing time title today tool type unit user value variety
 volume week weekend willingness workplace world year evening ethic player starter lb pound email teammate
 workflow tooling component capability feature finding function instruction metric operation peer rule trend
+action charge committee compensation form measure need rate reward toolset organization
 
 accountant administrator advisor agent analyst apprentice architect assistant associate chef clerk consultant contractor
 coordinator designer developer director doctor driver electrician engineer executive founder graduate head intern leader
