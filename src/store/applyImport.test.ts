@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { strToU8 } from 'fflate';
 import { createFakeServices, type FakeServices } from '../../dev/services.fake';
 import {
@@ -19,12 +20,16 @@ import { readImportFile } from '../services/imports/readImportFile';
 import type { StorageServices } from '../services/storage/documentStorage';
 import { createEmptyLibrary } from '../services/storage/library';
 import { applyImport } from './applyImport';
+import { undoInterruptedImport } from './importJournal';
 import { getLibrary } from './libraryState';
 import { stopPersistence } from './persistence';
 import { updateResume } from './resumeStore';
 import { updateSettings } from './settingsStore';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// Two images, plus a key and a recovery copy for: the journal, two resumes, letters, settings, the journal's removal.
+const IMPORT_WRITE_COUNT = 14;
 
 const resume = buildResume({ id: 'sales', title: 'Sales CV', personal: { photoUri: 'images/photo.jpg' } });
 const otherResume = buildResume({ id: 'other', title: 'Other CV', personal: { photoUri: 'images/photo.jpg' } });
@@ -127,8 +132,7 @@ describe('a backup', () => {
     },
   );
 
-  // Two images, then two resumes, the letters and the settings, each with a recovery copy.
-  it.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9])('changes nothing when the write at index %i fails', async (writeIndex) => {
+  it.each(range(IMPORT_WRITE_COUNT))('changes nothing when the write at index %i fails', async (writeIndex) => {
     const storage = createFaultyStorage(services);
     await launchLibrary(storage);
     storage.upcomingFailures = [...Array(writeIndex).fill(false), true];
@@ -138,6 +142,21 @@ describe('a backup', () => {
     expect(await launchLibrary(services)).toEqual(createEmptyLibrary(buildSettings()));
     expect(await services.documentFiles.listDirectory('images')).toEqual([]);
   });
+
+  it.each(range(IMPORT_WRITE_COUNT))(
+    'is undone at launch when the app is terminated after %i writes',
+    async (writeCount) => {
+      const storage = createFaultyStorage(services);
+      await launchLibrary(storage);
+      storage.upcomingFailures = range(100).map((writeIndex) => writeIndex >= writeCount);
+      await expect(importBytes(buildBackup([resume, otherResume]), storage)).rejects.toThrow('Injected failure');
+
+      await launchLibrary(services);
+      undoInterruptedImport();
+
+      expect(getLibrary()).toEqual(createEmptyLibrary(buildSettings()));
+    },
+  );
 });
 
 describe('a stored resume document', () => {

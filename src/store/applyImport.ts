@@ -1,15 +1,17 @@
 import { keyBy } from 'es-toolkit';
+import type { CoverLetter } from '../domain/coverLetter/coverLetterSchema';
 import type { Resume } from '../domain/resume/resumeSchema';
+import type { Settings } from '../domain/settings';
 import { deleteImages, writeResumeImages } from '../services/images/imageFiles';
 import { listAddedDocuments } from '../services/imports/planImport';
 import type { Services } from '../services/Services';
 import { listImagePaths } from '../services/storage/imagePaths';
-import { removeCoverLetter } from './coverLetterStore';
+import { removeDraft, saveDraft } from './draftStore';
+import { IMPORT_JOURNAL_ID, undoImport, type ImportJournal } from './importJournal';
 import { getLibrary, setLibrary } from './libraryState';
 import type { PendingImport } from './pendingImportStore';
 import { flushPendingWrites, getLibraryWriter } from './persistence';
-import { removeResume } from './resumeStore';
-import { updateSettings } from './settingsStore';
+import { addResume } from './resumeStore';
 
 type ImportServices = Pick<Services, 'documentFiles'>;
 
@@ -33,24 +35,36 @@ async function storeImportedImages(services: ImportServices, { content, plan }: 
   }
 }
 
-/** Adds the planned documents to the library and stores them. When any write fails, undoes all of it and rejects. */
-export async function applyImport(services: ImportServices, pendingImport: PendingImport): Promise<void> {
-  const { plan } = pendingImport;
-  const resumes = await storeImportedImages(services, pendingImport);
-  const coverLetters = listAddedDocuments(plan.coverLetters);
+function addToLibrary(resumes: Resume[], coverLetters: CoverLetter[], settings: Settings | null): void {
   const library = getLibrary();
   setLibrary({
     ...library,
     resumeById: { ...library.resumeById, ...keyBy(resumes, ({ id }) => id) },
     coverLetters: coverLetters.length > 0 ? [...library.coverLetters, ...coverLetters] : library.coverLetters,
-    settings: plan.settings ?? library.settings,
+    settings: settings ?? library.settings,
   });
+}
+
+/** Adds the planned documents to the library and stores them. When any write fails, undoes all of it and rejects. */
+export async function applyImport(services: ImportServices, pendingImport: PendingImport): Promise<void> {
+  const { plan } = pendingImport;
+  const resumes = await storeImportedImages(services, pendingImport);
+  const coverLetters = listAddedDocuments(plan.coverLetters);
+  const journal: ImportJournal = {
+    resumeIds: resumes.map(({ id }) => id),
+    coverLetterIds: coverLetters.map(({ id }) => id),
+    replacedSettings: plan.settings && getLibrary().settings,
+  };
   try {
+    saveDraft(IMPORT_JOURNAL_ID, journal);
+    await getLibraryWriter().flushWrites();
+    addToLibrary(resumes, coverLetters, plan.settings);
+    removeDraft(IMPORT_JOURNAL_ID);
     await getLibraryWriter().flushWrites();
   } catch (error) {
-    resumes.forEach(({ id }) => removeResume(id));
-    coverLetters.forEach(({ id }) => removeCoverLetter(id));
-    if (plan.settings) updateSettings(library.settings);
+    // If the journal write failed, the resumes are not in the library yet, and only removing them deletes their images.
+    resumes.forEach(addResume);
+    undoImport(journal);
     throw error;
   } finally {
     await flushPendingWrites();

@@ -2,8 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { AppButton } from '../../components/controls/AppButton';
 import { NoticeCard } from '../../components/NoticeCard';
 import { ActionSheet } from '../../components/overlays/ActionSheet';
+import { buildExportActions } from '../../components/overlays/buildExportActions';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useFileExport } from '../../hooks/useFileExport';
 import { useServices } from '../../hooks/useServices';
 import { writeExportFile } from '../../services/exports/writeExportFile';
 import { describeWriteFailure } from '../../services/storage/describeWriteFailure';
@@ -11,22 +13,18 @@ import { getDefaultSettings } from '../../services/storage/getDefaultSettings';
 import type { UnreadableDocument } from '../../services/storage/library';
 import { loadLibrary } from '../../services/storage/loadLibrary';
 import { flushPendingWrites, getLibraryWriter, startPersistence } from '../../store/persistence';
-import { useFileExport } from '../settings/useFileExport';
 import { describeUnreadableDocument } from './describeUnreadableDocument';
+
+const EXPORT_DESCRIPTION = { fileName: 'Hireleaf_Unreadable_Data.json', mimeType: 'application/json' };
 
 export function UnreadableDocumentCard({ document }: { document: UnreadableDocument }): ReactNode {
   const services = useServices();
   const [overlay, setOverlay] = useState<'export' | 'delete' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const { runTask } = useExclusiveTask(() => 'This phone’s storage did not respond. Try again.');
-  const { isExporting, exportActions } = useFileExport(
-    () =>
-      writeExportFile(services, {
-        fileName: 'Hireleaf_Unreadable_Data.json',
-        mimeType: 'application/json',
-        content: document.content ?? '',
-      }),
-    (error) => describeWriteFailure(error, 'export the data'),
+  const { activeMethod, exportFile } = useFileExport((error) => describeWriteFailure(error, 'export the data'));
+  const exportActions = buildExportActions((method) =>
+    exportFile(method, () => writeExportFile(services, { ...EXPORT_DESCRIPTION, content: document.content ?? '' })),
   );
 
   async function reloadLibrary(): Promise<void> {
@@ -48,7 +46,7 @@ export function UnreadableDocumentCard({ document }: { document: UnreadableDocum
           variant="text"
           label="Export"
           accessibilityLabel="Export unreadable data"
-          isBusy={isExporting}
+          isBusy={activeMethod !== null}
           onPress={() => setOverlay('export')}
         />
       )}

@@ -2,7 +2,9 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { getDefaultSettings } from '../../services/storage/getDefaultSettings';
 import { loadLibrary } from '../../services/storage/loadLibrary';
+import { undoInterruptedImport } from '../../store/importJournal';
 import { startPersistence, stopPersistence } from '../../store/persistence';
+import { showSnackbar } from '../../store/snackbarStore';
 
 type LoadStatus = 'loading' | 'loaded' | 'failed' | 'retrying';
 
@@ -23,6 +25,7 @@ export function useLibraryLoader(): LibraryLoader {
       (library) => {
         if (isCancelled) return;
         startPersistence(services, library);
+        if (undoInterruptedImport()) showSnackbar('The last import was interrupted, so nothing was imported.');
         setLoadStatus('loaded');
       },
       () => {

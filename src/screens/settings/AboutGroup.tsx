@@ -14,7 +14,7 @@ export function AboutGroup(): ReactNode {
       <OutlinedCard>
         <ListRow
           title="Privacy"
-          subtitle="Hireleaf collects no data. An iPhone’s own iCloud or computer backup can include the app’s files. Android’s cloud backup does not."
+          subtitle="Hireleaf collects no data. An iPhone’s own iCloud or computer backup can include the app’s files."
           leading={<IconAvatar icon="shield-check-outline" tone="neutral" />}
         />
         <RowDivider />

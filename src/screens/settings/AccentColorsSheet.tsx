@@ -46,7 +46,7 @@ export function AccentColorsSheet({ onClose }: { onClose: () => void }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  templates: { gap: SPACING.sm, padding: SPACING.xs },
+  templates: { gap: SPACING.sm, paddingVertical: SPACING.xs, paddingLeft: SPACING.xs },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,9 +4,11 @@ import { LabeledGroup } from '../../components/LabeledGroup';
 import { RowDivider } from '../../components/lists/RowDivider';
 import { OutlinedCard } from '../../components/OutlinedCard';
 import { ActionSheet } from '../../components/overlays/ActionSheet';
+import { buildExportActions } from '../../components/overlays/buildExportActions';
 import { MAX_BACKUP_MEGABYTES } from '../../formats/backup/backupSchema';
 import { BackupTooLargeError } from '../../formats/backup/encodeBackup';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useFileExport } from '../../hooks/useFileExport';
 import { useServices } from '../../hooks/useServices';
 import { createBackupFile } from '../../services/backup/createBackupFile';
 import { describeWriteFailure } from '../../services/storage/describeWriteFailure';
@@ -18,7 +20,6 @@ import { useImportFile } from '../import/useImportFile';
 import { DeleteAllDialog } from './DeleteAllDialog';
 import { SettingsRow } from './SettingsRow';
 import { useDocumentCounts } from './useDocumentCounts';
-import { useFileExport } from './useFileExport';
 
 function describeBackupFailure(error: unknown): string {
   if (!(error instanceof BackupTooLargeError)) return describeWriteFailure(error, 'export the backup');
@@ -31,7 +32,10 @@ export function DataGroup(): ReactNode {
   const { resumesLabel, coverLettersLabel } = useDocumentCounts();
   const [overlay, setOverlay] = useState<'backup' | 'deleteAll' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
-  const backup = useFileExport(() => createBackupFile(services, getLibrary(), new Date()), describeBackupFailure);
+  const backup = useFileExport(describeBackupFailure);
+  const backupActions = buildExportActions((method) =>
+    backup.exportFile(method, () => createBackupFile(services, getLibrary(), new Date())),
+  );
   const deletion = useExclusiveTask(() => 'Could not delete everything. Try again.');
 
   async function handleDeleteAll(): Promise<void> {
@@ -47,7 +51,7 @@ export function DataGroup(): ReactNode {
           icon="tray-arrow-up"
           title="Export a backup"
           subtitle={`${resumesLabel}, ${coverLettersLabel}`}
-          isBusy={backup.isExporting}
+          isBusy={backup.activeMethod !== null}
           onPress={() => setOverlay('backup')}
         />
         <RowDivider />
@@ -70,7 +74,7 @@ export function DataGroup(): ReactNode {
         <ActionSheet
           title="Export a backup"
           subtitle={`One file with ${resumesLabel}, ${coverLettersLabel}, photos, signatures and settings. It has no password, so keep it somewhere private.`}
-          actions={backup.exportActions}
+          actions={backupActions}
           onClose={closeOverlay}
         />
       )}

@@ -73,11 +73,13 @@ export class LibraryWriter {
 
   /** Makes each readable document and its recovery copy equal again. */
   async repairDocuments(signal: AbortSignal): Promise<void> {
-    const keys = await listDocumentKeys(this.services);
-    const repairKey = async (key: string): Promise<void> => {
-      if (!signal.aborted && !this.findUnreadableDocument(key)) await repairDocument(this.services, key);
-    };
-    await Promise.all(keys.map((key) => this.runExclusively(() => repairKey(key))));
+    const errors: unknown[] = [];
+    // The mutex is taken per key, so that a write of the user waits for one repair at most.
+    for (const key of await listDocumentKeys(this.services)) {
+      if (signal.aborted) break;
+      await this.runExclusively(() => repairDocument(this.services, key)).catch((error) => errors.push(error));
+    }
+    if (errors.length > 0) throw errors[0];
   }
 
   deleteUnreadableDocument(key: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Services } from '../Services';
 import type { UnreadableDocument } from './library';
+import { parseDocument } from './parseDocument';
 import { getRecoveryPath, readRecoveryCopy } from './recoveryCopies';
 import { UNREADABLE_KEY_PREFIX } from './storageKeys';
 
@@ -21,8 +22,10 @@ export async function removeDocument(services: StorageServices, key: string): Pr
 export async function repairDocument({ keyValueStore, documentFiles }: StorageServices, key: string): Promise<void> {
   const content = await keyValueStore.getItem(key);
   const recoveryContent = await readRecoveryCopy(documentFiles, key);
-  if (content === null && recoveryContent !== null) await keyValueStore.setItem(key, recoveryContent);
-  if (content !== null && content !== recoveryContent) await documentFiles.writeFile(getRecoveryPath(key), content);
+  const sourceContent = content ?? recoveryContent;
+  if (content === recoveryContent || sourceContent === null || !parseDocument(key, sourceContent)) return;
+  if (content === null) await keyValueStore.setItem(key, sourceContent);
+  else await documentFiles.writeFile(getRecoveryPath(key), sourceContent);
 }
 
 /** Copies `document` to a new key, so that its own key can be written, and returns the copy. */
