@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { optionalEmailSchema } from '../forms/contactSchemas';
 import { createLineSchema, createMultilineSchema } from '../forms/textSchemas';
 import { MAX_LENGTH } from '../limits';
-import { isValidEmail, normalizeEmail } from '../text/email';
 import type { CoverLetter } from './coverLetterSchema';
 import { hasPlaceholder, PLACEHOLDER_NAMES } from './placeholders';
 
@@ -9,10 +9,7 @@ export const NO_LETTER_ID = 'none';
 export const NEW_TEXT_ID = 'new';
 
 const fieldsSchema = z.object({
-  recipient: z
-    .string()
-    .overwrite(normalizeEmail)
-    .refine((email) => email === '' || isValidEmail(email), 'Enter one address, like name@example.com'),
+  recipient: optionalEmailSchema,
   subject: createLineSchema().min(1, 'Enter a subject'),
   /** The ID of a saved letter, `NEW_TEXT_ID` or `NO_LETTER_ID`. */
   letterId: z.string(),
@@ -59,7 +56,7 @@ export function createEmailFormSchema(coverLetters: CoverLetter[]): z.ZodType<Em
       fieldsSchema
         .refine(({ letterId, newText }) => letterId !== NEW_TEXT_ID || newText !== '', {
           path: ['newText'],
-          error: 'Write your letter, or choose “No cover letter”',
+          error: 'Write your letter',
         })
         .refine(
           (values) =>

@@ -1,12 +1,19 @@
 /** Whom the starters greet. */
 export const GENERIC_ADDRESSEE = 'Hiring Manager';
 
-// A short first line that ends in a comma or colon, in any language, or that starts with an English salutation.
-const GREETING_LINE_PATTERN = /^(?:.{1,60}[,:，：،]|(?:dear|hello|hi|to whom)\b.{0,130})(?=\n)/i;
-const INLINE_GREETING_PATTERN = /^(?:dear|hello|hi|to whom)\b[^,:!\n]*[,:!]?/i;
+// A short first line that ends in a comma or colon, which covers most languages.
+const GREETING_LINE_PATTERN = /^.{1,60}[,:，：،](?=\n)/;
+const ENGLISH_GREETING_PATTERN = /^(?:dear|hello|hi|to whom)\b[^,:!\n]*[,:!]?/i;
+const DEAR_NAME_PATTERN = /^dear ([^,:!]{1,40})[,:!]$/i;
 
 function findGreeting(body: string): string {
-  return (GREETING_LINE_PATTERN.exec(body) ?? INLINE_GREETING_PATTERN.exec(body))?.[0] ?? '';
+  return (GREETING_LINE_PATTERN.exec(body) ?? ENGLISH_GREETING_PATTERN.exec(body))?.[0] ?? '';
+}
+
+function findGreetedName(greeting: string, savedAddressee: string): string | undefined {
+  const knownName = [savedAddressee, GENERIC_ADDRESSEE].find((name) => name && greeting.includes(name));
+  // A letter to "Ms Helen Thornbury" may greet her as "Ms Thornbury".
+  return knownName ?? (savedAddressee ? DEAR_NAME_PATTERN.exec(greeting)?.[1] : undefined);
 }
 
 export function removeGreeting(body: string): string {
@@ -26,8 +33,9 @@ export function applyGreeting(body: string, { addressee, savedAddressee, salutat
   const greeting = findGreeting(body);
   if (!greeting) return addressee ? `${salutation} ${addressee},\n\n${body}` : body;
 
-  const greetedName = [savedAddressee, GENERIC_ADDRESSEE].find((name) => name && greeting.includes(name));
-  if (!greetedName) return body;
+  const greetedName = findGreetedName(greeting, savedAddressee);
+  const isAlreadyAddressed = addressee === savedAddressee && greetedName !== GENERIC_ADDRESSEE;
+  if (!greetedName || isAlreadyAddressed) return body;
   const nameIndex = greeting.lastIndexOf(greetedName);
   return body.slice(0, nameIndex) + (addressee || GENERIC_ADDRESSEE) + body.slice(nameIndex + greetedName.length);
 }

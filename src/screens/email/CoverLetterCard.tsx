@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { SegmentedControl, type SegmentOption } from '../../components/controls/SegmentedControl';
 import { FormCard } from '../../components/forms/FormCard';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { EqualColumns } from '../../components/layout/EqualColumns';
 import { isCompanyRequired, NEW_TEXT_ID, selectLetter, type EmailFormValues } from '../../domain/coverLetter/emailForm';
 import { getAddressedLetterBody } from '../../domain/coverLetter/resolveEmail';
 import { MAX_LENGTH } from '../../domain/limits';
@@ -53,11 +52,14 @@ export function CoverLetterCard({ form }: { form: EmailForm }): ReactNode {
         />
       )}
       {(hasLetter || needsCompany) && (
-        <EqualColumns>
-          {hasLetter && <FormTextField {...ADDRESSEE_FIELD_PROPS} form={form} nextName="company" />}
-          <FormTextField {...COMPANY_FIELD_PROPS} form={form} isRequired={needsCompany} />
-        </EqualColumns>
+        <FormTextField
+          {...COMPANY_FIELD_PROPS}
+          form={form}
+          nextName={hasLetter ? 'addressee' : undefined}
+          isRequired={needsCompany}
+        />
       )}
+      {hasLetter && <FormTextField {...ADDRESSEE_FIELD_PROPS} form={form} />}
       {hasLetter && (
         <SegmentedControl
           label="Send the letter"

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
 import { OpacityPressable } from '../../components/controls/OpacityPressable';
-import { PageFrame } from '../../components/pages/PageFrame';
-import { PageSkeleton } from '../../components/pages/PageSkeleton';
+import { PageThumbnail } from '../../components/pages/PageThumbnail';
 import { useCurrentResume } from '../../hooks/useCurrentResume';
 import { getLetterFileName } from '../../services/mail/letterPdf';
 import { playHaptic } from '../../services/playHaptic';
@@ -21,11 +20,8 @@ export function LetterAttachment({ form }: { form: EmailForm }): ReactNode {
     router.navigate(`/resume/${resume.id}/letter-preview`);
   }
 
-  const thumbnail = (
-    <PageFrame width={ATTACHMENT_THUMBNAIL_WIDTH}>
-      <PageSkeleton />
-    </PageFrame>
-  );
+  // Only the header is recognizable at this size, and the letter has the resume's.
+  const thumbnail = <PageThumbnail resume={resume} width={ATTACHMENT_THUMBNAIL_WIDTH} />;
   return (
     <OpacityPressable role="button" aria-label="Preview the letter PDF" onPress={handlePreview}>
       <AttachmentRow thumbnail={thumbnail} fileName={getLetterFileName(resume)} status="Tap to preview">

@@ -1,7 +1,6 @@
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DocumentCard } from '../../components/lists/DocumentCard';
 import { SamplePage } from '../../components/pages/SamplePage';
@@ -17,20 +16,26 @@ interface LetterCardProps {
 }
 
 export function LetterCard({ letter, onOpenMenu }: LetterCardProps): ReactNode {
-  const details = compact([letter.company, formatEditDate(letter.updatedAt, new Date())]);
+  const companyText = letter.company || 'Any company';
+  const editDateText = formatEditDate(letter.updatedAt, new Date());
   const excerpt = normalizeSingleLine(removeGreeting(letter.body) || letter.body);
 
   return (
     <DocumentCard
       title={letter.title}
-      accessibilityHint={details.join('. ')}
-      thumbnail={<SamplePage name="cover-letter" width={76} />}
+      accessibilityHint={`${companyText}. ${editDateText}`}
+      thumbnail={<SamplePage name="cover-letter" width={80} />}
       onPress={() => router.navigate(`/letter/${letter.id}`)}
       onOpenActions={() => onOpenMenu(letter)}
     >
-      <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.details}>
-        {details.join(' · ')}
-      </AppText>
+      <View style={styles.details}>
+        <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+          {companyText}
+        </AppText>
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {editDateText}
+        </AppText>
+      </View>
       <PlaceholderText text={excerpt} values={{ company: letter.company }} numberOfLines={2} />
     </DocumentCard>
   );

@@ -1,0 +1,56 @@
+import { applyGreeting, removeGreeting } from './greeting';
+
+function addressLetter(body: string, addressee: string, savedAddressee = '') {
+  return applyGreeting(body, { addressee, savedAddressee, salutation: 'Dear' });
+}
+
+describe('applyGreeting', () => {
+  it('adds a greeting to a letter without one', () => {
+    expect(addressLetter('I am applying.', 'Mr Chen')).toBe('Dear Mr Chen,\n\nI am applying.');
+  });
+
+  it('adds nothing without an addressee', () => {
+    expect(addressLetter('I am applying.', '')).toBe('I am applying.');
+  });
+
+  it.each(['Hello team!', 'To whom it may concern', 'Sehr geehrte Damen und Herren,'])(
+    'keeps the greeting "%s"',
+    (greeting) => {
+      expect(addressLetter(`${greeting}\n\nText`, 'Mr Chen')).toBe(`${greeting}\n\nText`);
+    },
+  );
+
+  it('replaces the generic addressee of a starter', () => {
+    expect(addressLetter('Dear Hiring Manager,\n\nText', 'Mr Chen', 'Mr Chen')).toBe('Dear Mr Chen,\n\nText');
+  });
+
+  it('replaces the saved addressee in the greeting only', () => {
+    expect(addressLetter('Hi Sam,\n\nSam Lee referred me.', 'Ira', 'Sam')).toBe('Hi Ira,\n\nSam Lee referred me.');
+  });
+
+  it('keeps a shortened name while the addressee is unchanged', () => {
+    expect(addressLetter('Dear Ms Ito,\n\nText', 'Ms Yui Ito', 'Ms Yui Ito')).toBe('Dear Ms Ito,\n\nText');
+  });
+
+  it('replaces a shortened name when the addressee changes', () => {
+    expect(addressLetter('Dear Ms Ito,\n\nText', 'Mr Chen', 'Ms Yui Ito')).toBe('Dear Mr Chen,\n\nText');
+  });
+
+  it('stops greeting a saved addressee that was cleared', () => {
+    expect(addressLetter('Dear Ms Ito,\n\nText', '', 'Ms Ito')).toBe('Dear Hiring Manager,\n\nText');
+  });
+
+  it('inserts the addressee "$&" as typed', () => {
+    expect(addressLetter('Dear Hiring Manager,\n\nText', '$&')).toBe('Dear $&,\n\nText');
+  });
+});
+
+describe('removeGreeting', () => {
+  it('returns the text after the greeting', () => {
+    expect(removeGreeting('Dear Ms Ito,\n\nI am applying.')).toBe('I am applying.');
+  });
+
+  it('keeps a first word that only starts like a salutation', () => {
+    expect(removeGreeting('Hiring well matters.')).toBe('Hiring well matters.');
+  });
+});
