@@ -50,7 +50,7 @@ export function MissingKeywords({ resume, keywords }: { resume: Resume; keywords
       {isSkillsFull && (
         <NoticeCard
           tone="warning"
-          title={`${MAX_COUNT.skills} skills is the limit`}
+          title={`You have reached ${MAX_COUNT.skills} skills`}
           text="Remove a skill to add a keyword, or use the keyword in a bullet point."
         >
           <AppButton

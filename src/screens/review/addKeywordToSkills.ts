@@ -1,5 +1,6 @@
 import { MAX_COUNT } from '../../domain/limits';
 import type { Skill } from '../../domain/resume/itemSchemas';
+import { isSameName } from '../../domain/text/isSameName';
 import { getCreationContext } from '../../services/getCreationContext';
 import { playHaptic } from '../../services/playHaptic';
 import { updateResume, useResumeStore } from '../../store/resumeStore';
@@ -27,7 +28,7 @@ export function addKeywordToSkills(resumeId: string, keyword: string): void {
 
   // Read from the store, because a second tap can arrive before the screen renders the first.
   const currentSkills = useResumeStore.getState().resumeById[resumeId]?.skills ?? [];
-  const existingSkill = currentSkills.find(({ name }) => name.toLowerCase() === keyword.toLowerCase());
+  const existingSkill = currentSkills.find(({ name }) => isSameName(name, keyword));
 
   if (existingSkill?.isHidden) {
     applyChange(
