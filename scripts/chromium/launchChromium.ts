@@ -20,10 +20,10 @@ function findChromium(): string {
 }
 
 /** Launches the installed Chromium, headless. The caller closes it. */
-export async function launchChromium(): Promise<Browser> {
+export async function launchChromium(extraArguments: string[] = []): Promise<Browser> {
   // Phones neither round glyph advances by hinting nor antialias text in color.
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--font-render-hinting=none', '--disable-lcd-text'],
+    args: ['--font-render-hinting=none', '--disable-lcd-text', ...extraArguments],
   });
 }

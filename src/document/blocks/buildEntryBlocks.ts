@@ -6,7 +6,7 @@ import { renderLink, renderParagraph, renderText } from '../markup/renderText';
 import type { Block } from './block';
 
 export function renderBullet(text: string, { isSplittable }: { isSplittable: boolean }): Html {
-  const content = html`<span class="marker">•</span>${renderText(text)}`;
+  const content = html`<span class="marker">•</span><span>${renderText(text)}</span>`;
   return html`<p class="paragraph bullet ${isSplittable && 'splittable'}" dir="${getTextDirection(text)}">
     ${content}
   </p>`;

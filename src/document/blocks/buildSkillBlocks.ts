@@ -4,6 +4,13 @@ import { html, type Html } from '../markup/html';
 import { renderField } from '../markup/renderText';
 import type { Block } from './block';
 
+// A longer word, such as "Verhandlungsführung", would be split in a column of the full grid.
+const MAX_NARROW_COLUMN_WORD_LENGTH = 16;
+
+function hasLongWord({ skills }: SkillGroup): boolean {
+  return skills.some(({ text }) => text.split(/[\s-]/).some((word) => word.length > MAX_NARROW_COLUMN_WORD_LENGTH));
+}
+
 /** Puts each group's name, if it has one, above the blocks that `buildBlocks` makes of its skills. */
 export function buildSkillGroupBlocks(groups: SkillGroup[], buildBlocks: (skills: RatedSkill[]) => Block[]): Block[] {
   return groups.flatMap(({ name, skills }): Block[] => {
@@ -15,9 +22,10 @@ export function buildSkillGroupBlocks(groups: SkillGroup[], buildBlocks: (skills
 
 export function buildSkillGridBlocks(
   groups: SkillGroup[],
-  columnCount: number,
+  maxColumnCount: number,
   renderSkill: (skill: RatedSkill) => Html,
 ): Block[] {
+  const columnCount = groups.some(hasLongWord) ? maxColumnCount - 1 : maxColumnCount;
   const buildRowBlock = (skills: RatedSkill[]): Block => ({
     className: 'skill-row',
     gap: 'line',

@@ -39,9 +39,14 @@ function renderIconContact({ kind, text, value, url }: Contact): Html {
   return html`<span class="contact icon-contact">${renderIcon(ICON_PATH_BY_KIND[kind])}${link}</span>`;
 }
 
-/** Renders stacked pairs, which the stylesheet lays out in a wrapping row. */
-export function renderContactPairs(contacts: Contact[], renderContact = renderIconContact): Html[] {
-  return pairContacts(contacts).map((pair) => html`<div class="contact-pair">${pair.map(renderContact)}</div>`);
+/** Renders stacks for a wrapping row: pairs, or taller stacks when there would be more than `maxStackCount`. */
+export function renderContactStacks(
+  contacts: Contact[],
+  { maxStackCount = 3, renderContact = renderIconContact } = {},
+): Html[] {
+  const pairs = pairContacts(contacts);
+  const stacks = pairs.length <= maxStackCount ? pairs : chunk(contacts, Math.ceil(contacts.length / maxStackCount));
+  return stacks.map((stack) => html`<div class="contact-stack">${stack.map(renderContact)}</div>`);
 }
 
 export function renderContactLine(contacts: Contact[]): Html {

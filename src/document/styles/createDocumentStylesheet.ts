@@ -52,11 +52,13 @@ function createVariables(document: FlowDocument): string {
 export function createDocumentStylesheet(document: FlowDocument): string {
   const { template, scale } = document;
   const { bodySizePt, bodyLeadingPt } = template.metrics;
-  const setType: SetType = (sizePt, leadingPt = bodyLeadingPt) =>
-    `font-size: ${(sizePt * scale.text).toFixed(2)}pt;\nline-height: ${getLineHeightPx(leadingPt, scale)}px`;
+  const setType: SetType = (sizePt, leadingPt) => {
+    const fontSize = `font-size: ${(sizePt * scale.text).toFixed(2)}pt`;
+    return leadingPt ? `${fontSize}; line-height: ${getLineHeightPx(leadingPt, scale)}px` : fontSize;
+  };
   return [
     createVariables(document),
-    createPageStylesheet(setType(bodySizePt)),
+    createPageStylesheet(setType(bodySizePt, bodyLeadingPt)),
     createHeaderStylesheet(setType),
     createSectionStylesheet(setType),
     createLetterStylesheet(setType),

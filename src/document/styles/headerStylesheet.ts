@@ -27,7 +27,7 @@ export const createHeaderStylesheet: StylesheetFactory = (setType) => css`
     column-gap: 5mm;
   }
 
-  .contact-pair {
+  .contact-stack {
     display: flex;
     flex-direction: column;
   }

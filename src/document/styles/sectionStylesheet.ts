@@ -62,6 +62,12 @@ export const createSectionStylesheet: StylesheetFactory = (setType) => css`
     ${setType(10.5)};
   }
 
+  /* A field of another size must not make its line taller. */
+  .title,
+  .note {
+    line-height: 1;
+  }
+
   .title,
   .group-name {
     color: var(--title-color);
@@ -78,11 +84,12 @@ export const createSectionStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .bullet {
+    display: flex;
     padding-inline-start: 3.6mm;
   }
 
   .marker {
-    display: inline-block;
+    flex: none;
     width: 3.6mm;
     margin-inline-start: -3.6mm;
   }
@@ -149,7 +156,7 @@ export const createSectionStylesheet: StylesheetFactory = (setType) => css`
     display: block;
     width: 38mm;
     height: 10mm;
-    margin: 0 auto 2px;
+    margin: 0 auto 1px;
     object-fit: contain;
   }
 

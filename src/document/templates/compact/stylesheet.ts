@@ -32,12 +32,12 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   .contacts {
     ${setType(9, 12)};
     display: block;
-    max-width: 58%;
+    max-width: 52%;
     text-align: right;
   }
 
   .heading {
-    ${setType(9.5, 13.5)};
+    ${setType(9.5, 12.75)};
     gap: 2.5mm;
   }
 

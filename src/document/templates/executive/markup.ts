@@ -3,13 +3,13 @@ import { buildDefaultSectionBody } from '../../blocks/buildDefaultSectionBody';
 import { buildSkillGridBlocks } from '../../blocks/buildSkillBlocks';
 import type { Contact, ContentSection } from '../../content/resumeContent';
 import { html, type Html } from '../../markup/html';
-import { renderContactPairs, renderTextContact } from '../../markup/renderContacts';
+import { renderContactStacks, renderTextContact } from '../../markup/renderContacts';
 import { renderNotedText } from '../../markup/renderText';
 
 const SKILL_COLUMN_COUNT = 3;
 
 export function renderContacts(contacts: Contact[]): Html[] {
-  return renderContactPairs(contacts, renderTextContact);
+  return renderContactStacks(contacts, { renderContact: renderTextContact });
 }
 
 export function buildSectionBody(section: ContentSection): Block[] {

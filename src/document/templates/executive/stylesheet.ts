@@ -41,8 +41,8 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     margin: 11px 0 0 var(--indent);
   }
 
-  .contact-pair {
-    min-width: calc((100% - 8.1mm) / 3);
+  .contact-stack {
+    flex: 1 1 auto;
   }
 
   .main .block {
@@ -54,7 +54,11 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .heading {
-    ${setType(9.5)};
+    ${setType(9.5, 12.75)};
+  }
+
+  .row-aside {
+    ${setType(9, 12)};
   }
 
   .topic-objective .paragraph {

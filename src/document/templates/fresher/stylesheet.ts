@@ -88,6 +88,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     display: grid;
     grid-template-columns: minmax(0, 1fr) 34mm 27mm;
     grid-template-rows: auto 1fr;
+    align-items: baseline;
     column-gap: 3mm;
   }
 
@@ -122,7 +123,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .skill {
-    padding-right: 11mm;
+    padding-right: 7mm;
   }
 
   .meter {

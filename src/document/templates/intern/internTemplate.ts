@@ -1,6 +1,6 @@
 import { ACCENT_COLORS } from '../../../domain/accentColors';
 import { FONT_FACES } from '../../fonts/fontFaces';
-import { renderContactPairs } from '../../markup/renderContacts';
+import { renderContactStacks } from '../../markup/renderContacts';
 import { createSectionOrder } from '../createSectionOrder';
 import type { Template } from '../template';
 import { example } from './example';
@@ -25,7 +25,7 @@ export const internTemplate: Template = {
   fallbackFontFaces: [FONT_FACES.sansRegular, FONT_FACES.sansSemiBold],
   example,
   createStylesheet,
-  renderContacts: renderContactPairs,
+  renderContacts: renderContactStacks,
   buildSectionBody,
   renderHeadingIcon,
 };

@@ -9,7 +9,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     display: grid;
     grid-template-columns: auto minmax(0, 1fr);
     align-items: center;
-    margin: 0 -34px 6px;
+    margin: 0 -34px calc(var(--section-gap) + 6px);
     padding: 23px 34px 22px;
     border-radius: 7mm;
     background: var(--accent-tint);
@@ -55,6 +55,14 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     border-left: 2px solid var(--accent-border);
   }
 
+  .page-header ~ .main > .heading-block:first-child {
+    --gap: 0px;
+  }
+
+  .letter-recipient {
+    --gap: 40px;
+  }
+
   .main .block.declaration:last-child {
     border-left-color: transparent;
   }
@@ -95,6 +103,19 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     border: 2px solid var(--accent);
     border-radius: 50%;
     background: #fff;
+  }
+
+  /* The continuation of an entry has no header row, and so no ring. */
+  .block-content:not(:has(.row))::before {
+    visibility: hidden;
+  }
+
+  .achievement .bullet {
+    padding: 0;
+  }
+
+  .achievement .marker {
+    display: none;
   }
 
   .row-aside {

@@ -1,6 +1,6 @@
 import { ACCENT_COLORS } from '../../../domain/accentColors';
 import { FONT_FACES } from '../../fonts/fontFaces';
-import { renderContactPairs } from '../../markup/renderContacts';
+import { renderContactStacks } from '../../markup/renderContacts';
 import { createSectionOrder } from '../createSectionOrder';
 import type { Template } from '../template';
 import { example } from './example';
@@ -23,6 +23,6 @@ export const modernTemplate: Template = {
   fontFaces: [FONT_FACES.interRegular, FONT_FACES.interSemiBold],
   example,
   createStylesheet,
-  renderContacts: renderContactPairs,
+  renderContacts: renderContactStacks,
   buildSectionBody,
 };

@@ -11,7 +11,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     display: grid;
     grid-template-columns: minmax(0, 1fr);
     grid-template-rows: 1fr auto;
-    margin-inline: calc(-1 * var(--margin-side));
+    margin: 0 calc(-1 * var(--margin-side)) 8px;
     background: var(--accent);
     color: #fff;
   }
@@ -24,6 +24,10 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     grid-area: 1 / 1;
     align-self: center;
     padding: 42px var(--margin-side) 21px;
+  }
+
+  .identity:only-child {
+    padding-bottom: 42px;
   }
 
   .name {

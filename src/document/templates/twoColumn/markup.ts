@@ -6,7 +6,7 @@ import { buildSkillGroupBlocks } from '../../blocks/buildSkillBlocks';
 import { getTranslation } from '../../content/getTranslation';
 import type { Contact, ContentSection, NotedText, RatedSkill, ResumeContent } from '../../content/resumeContent';
 import { html, type Html } from '../../markup/html';
-import { partitionContacts, renderContactPairs } from '../../markup/renderContacts';
+import { partitionContacts, renderContactStacks } from '../../markup/renderContacts';
 import { renderFact } from '../../markup/renderDeclaration';
 import { MAX_SKILL_LEVEL } from '../../markup/renderMeter';
 import { renderField } from '../../markup/renderText';
@@ -46,7 +46,7 @@ export const sidebar: TemplateSidebar = {
 };
 
 export function renderContacts(contacts: Contact[]): Html[] {
-  return renderContactPairs(partitionContacts(contacts).channels);
+  return renderContactStacks(partitionContacts(contacts).channels, { maxStackCount: 2 });
 }
 
 export function buildSectionBody(section: ContentSection): Block[] {

@@ -70,6 +70,10 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     --gap: calc(var(--section-gap) + var(--entry-gap));
   }
 
+  .sidebar .gap-heading {
+    --gap: calc(var(--heading-gap) + 3px);
+  }
+
   .sidebar .gap-line {
     --gap: calc(var(--heading-gap) - 3px);
   }
