@@ -1,5 +1,6 @@
 import { MAX_COUNT } from '../../domain/limits';
 import type { Skill } from '../../domain/resume/itemSchemas';
+import { SKILLS_SECTION } from '../../domain/resume/listSections';
 import { isSameName } from '../../domain/text/isSameName';
 import { getCreationContext } from '../../services/getCreationContext';
 import { playHaptic } from '../../services/playHaptic';
@@ -36,7 +37,7 @@ export function addKeywordToSkills(resumeId: string, keyword: string): void {
       (skills) => setSkillHidden(skills, existingSkill.id, true),
     );
   } else if (!existingSkill && currentSkills.length < MAX_COUNT.skills) {
-    const skill = { id: getCreationContext().createId(), isHidden: false, name: keyword, level: 0, group: null };
+    const skill = SKILLS_SECTION.createItem(getCreationContext().createId(), keyword);
     applyChange(
       (skills) => [...skills, skill],
       (skills) => skills.filter(({ id }) => id !== skill.id),
