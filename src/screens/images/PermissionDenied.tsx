@@ -10,32 +10,16 @@ import { SECTION_LABELS } from '../../components/resume/sectionLabels';
 import { getTemplate } from '../../document/templates/registry';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentResume } from '../../hooks/useCurrentResume';
-import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useServices } from '../../hooks/useServices';
 import type { ImageSource } from '../../services/interfaces/images';
+import { DENIED_CONTENT_BY_SOURCE } from './deniedContent';
 import type { ImageSection } from './useImageSection';
-
-const CONTENT_BY_SOURCE = {
-  gallery: {
-    icon: 'image-off-outline',
-    title: 'Photo access is off',
-    instruction: 'To choose a picture, allow Hireleaf to see your photos in system settings.',
-    alternative: { source: 'camera', icon: 'camera-outline', label: 'Use the camera' },
-  },
-  camera: {
-    icon: 'camera-off-outline',
-    title: 'Camera access is off',
-    instruction: 'To take a picture, allow Hireleaf to use the camera in system settings.',
-    alternative: { source: 'gallery', icon: 'image-outline', label: 'Use the gallery' },
-  },
-} as const;
 
 /** Explains a denied permission, until the app returns to the foreground with that permission granted. */
 export function PermissionDenied({ section, source }: { section: ImageSection; source: ImageSource }): ReactNode {
-  const { imagePicker, systemSettings } = useServices();
+  const { imagePicker } = useServices();
   const template = getTemplate(useCurrentResume().templateId);
-  const { runTask } = useExclusiveTask(() => 'Could not open settings.');
-  const { icon, title, instruction, alternative } = CONTENT_BY_SOURCE[source];
+  const { icon, title, instruction, alternative } = DENIED_CONTENT_BY_SOURCE[source];
   useAnnouncement(title);
 
   const recheckPermission = useEffectEvent(async (appState: AppStateStatus) => {
@@ -54,11 +38,7 @@ export function PermissionDenied({ section, source }: { section: ImageSection; s
         title={title}
         text={`${instruction} Your resume also works without one.`}
       >
-        <AppButton
-          icon="open-in-new"
-          label="Open settings"
-          onPress={() => runTask(() => systemSettings.openSettings())}
-        />
+        <AppButton icon="open-in-new" label="Open settings" onPress={section.openSettings} />
         <AppButton
           variant="tonal"
           icon={alternative.icon}

@@ -9,8 +9,9 @@ import { recoverPickedImage } from './pickerRecovery';
 async function reopenOrPurgeImages(services: Services): Promise<void> {
   const target = await recoverPickedImage(services.imagePicker);
   if (!target) return purgeTemporaryImages(services);
-  router.navigate(`/resume/${target.resumeId}`);
-  router.navigate(getSectionHref(target.resumeId, target.kind));
+  // A second `navigate` in the same tick would replace the Editor instead of opening above it.
+  router.push(`/resume/${target.resumeId}`);
+  router.push(getSectionHref(target.resumeId, target.kind));
 }
 
 /** At launch, reopens the cropper for an image that was picked while Android destroyed the activity. */

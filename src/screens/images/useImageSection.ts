@@ -17,6 +17,8 @@ import type { ImageSource } from '../../services/interfaces/images';
 import { playHaptic } from '../../services/playHaptic';
 import { describeWriteFailure } from '../../services/storage/describeWriteFailure';
 import { updateResume } from '../../store/resumeStore';
+import { showSnackbar } from '../../store/snackbarStore';
+import { DENIED_CONTENT_BY_SOURCE } from './deniedContent';
 import { pickImageForTarget, takeRecoveredImage } from './pickerRecovery';
 import { useImageStep, type ImageStep } from './useImageStep';
 
@@ -29,6 +31,7 @@ export interface ImageSection {
   isOpening: boolean;
   isSaving: boolean;
   showOverview: () => void;
+  openSettings: () => void;
   startDrawing: () => void;
   pickImage: (source: ImageSource) => void;
   cropStoredImage: (path: string) => void;
@@ -45,7 +48,9 @@ export function useImageSection(kind: ImageKind): ImageSection {
   const [step, setStep] = useImageStep();
   const opening = useExclusiveTask((error) => describeWriteFailure(error, 'open the picture'));
   const saving = useExclusiveTask((error) => describeWriteFailure(error, `save the ${kind}`));
+  const settingsLaunch = useExclusiveTask(() => 'Could not open settings.');
   const target = { resumeId: resume.id, kind };
+  const openSettings = (): Promise<void> => settingsLaunch.runTask(() => services.systemSettings.openSettings());
   const showOverview = (): void => setStep({ name: 'overview' });
   const showCropper = (image: WorkingImage): void => setStep({ name: 'crop', image });
 
@@ -61,8 +66,14 @@ export function useImageSection(kind: ImageKind): ImageSection {
     showOverview();
   }
 
+  function explainDenial(source: ImageSource): void {
+    if (step.name !== 'crop') return setStep({ name: 'denied', source });
+    // Changing the step would discard the unsaved crop.
+    showSnackbar(DENIED_CONTENT_BY_SOURCE[source].title, { label: 'Open settings', onPress: openSettings });
+  }
+
   async function pickImage(source: ImageSource): Promise<void> {
-    if (!(await services.imagePicker.requestPermission(source))) return setStep({ name: 'denied', source });
+    if (!(await services.imagePicker.requestPermission(source))) return explainDenial(source);
     if (step.name === 'denied') showOverview();
     const pickedImage = await pickImageForTarget(services.imagePicker, source, target);
     if (pickedImage) showCropper(await openPickedImage(services, kind, pickedImage));
@@ -82,6 +93,7 @@ export function useImageSection(kind: ImageKind): ImageSection {
     isOpening: opening.isRunning,
     isSaving: saving.isRunning,
     showOverview,
+    openSettings,
     startDrawing: () => setStep({ name: 'draw' }),
     pickImage: (source) => opening.runTask(() => pickImage(source)),
     cropStoredImage: (path) => opening.runTask(() => openStoredImage(services, kind, path).then(showCropper)),

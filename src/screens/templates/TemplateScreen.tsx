@@ -6,6 +6,7 @@ import { BottomActionBar } from '../../components/layout/BottomActionBar';
 import { Screen } from '../../components/layout/Screen';
 import type { Template } from '../../document/templates/template';
 import { countSectionContent, hasFullName } from '../../domain/resume/sectionContent';
+import { setCustomAccentColor } from '../../domain/resume/styleOperations';
 import { switchTemplate } from '../../domain/resume/templateDefaults';
 import { useCurrentResume } from '../../hooks/useCurrentResume';
 import { playHaptic } from '../../services/playHaptic';
@@ -28,13 +29,19 @@ export function TemplateScreen(): ReactNode {
   }
 
   function handleAccentChange(accentColor: string): void {
-    updateResume(resume.id, (current) => ({ ...current, accentColor, hasCustomAccentColor: true }));
+    updateResume(resume.id, (current) => setCustomAccentColor(current, accentColor));
   }
 
   const subtitle = isSample ? 'Samples until you add your content' : 'Your content stays the same';
   const footer = (
     <BottomActionBar style={styles.footer}>
-      <AccentSwatches label="Accent color" value={resume.accentColor} onChange={handleAccentChange} />
+      {/* The key scrolls the new template's accent into view. */}
+      <AccentSwatches
+        key={resume.templateId}
+        label="Accent color"
+        value={resume.accentColor}
+        onChange={handleAccentChange}
+      />
     </BottomActionBar>
   );
   return (

@@ -1,18 +1,16 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../../components/AppText';
 import type { WorkingImage } from '../../../services/images/workingImage';
 import { LIGHT_COLORS, PAGE_COLORS } from '../../../theme/colors';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '../../../theme/tokens';
+import { useEditorCardWidth } from '../EditorCard';
 import type { CropControlProps } from './cropControlProps';
 import { CropFrame } from './CropFrame';
 import { describeCrop } from './describeCrop';
 import { useCropGesture } from './useCropGesture';
-
-// The screen gutter and the card's border.
-const HORIZONTAL_INSET = SPACING.lg + 1;
 
 interface CropCanvasProps extends CropControlProps {
   image: WorkingImage;
@@ -23,7 +21,7 @@ interface CropCanvasProps extends CropControlProps {
 /** The image under its draggable frame. It is dark in both themes. */
 export function CropCanvas({ image, rotationDegrees, height, ...cropProps }: CropCanvasProps): ReactNode {
   const { crop, imageSize, shape } = cropProps;
-  const width = useWindowDimensions().width - 2 * HORIZONTAL_INSET;
+  const width = useEditorCardWidth();
   // The margin holds the outer half of each handle's touch target.
   const scale = Math.min((width - MIN_TOUCH_TARGET) / imageSize.width, (height - MIN_TOUCH_TARGET) / imageSize.height);
   const origin = { x: (width - imageSize.width * scale) / 2, y: (height - imageSize.height * scale) / 2 };

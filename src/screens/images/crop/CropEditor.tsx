@@ -1,17 +1,16 @@
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { AppButton } from '../../../components/controls/AppButton';
 import { LabeledGroup } from '../../../components/LabeledGroup';
 import { BottomActionBar } from '../../../components/layout/BottomActionBar';
 import { ScreenScrollView } from '../../../components/layout/ScreenScrollView';
-import { OutlinedCard } from '../../../components/OutlinedCard';
 import { getInitialCrop, rotateCrop } from '../../../domain/images/cropGeometry';
 import { getRotatedSize } from '../../../domain/images/geometry';
 import { useIsLargeFontScale } from '../../../hooks/useIsLargeFontScale';
 import type { ImageEdit, WorkingImage } from '../../../services/images/workingImage';
-import { SPACING } from '../../../theme/tokens';
 import { CardToolbar } from '../CardToolbar';
+import { EditorCard } from '../EditorCard';
 import { ImageEditorScreen } from '../ImageEditorScreen';
 import { SourceButtons } from '../SourceButtons';
 import type { ImageSection } from '../useImageSection';
@@ -22,7 +21,6 @@ import { CropExcerpt } from './CropExcerpt';
 
 const CANVAS_HEIGHT_RATIO = 0.42;
 
-/** The canvas stays outside the scroll view, so that a drag never scrolls. */
 export function CropEditor({ section, image }: { section: ImageSection; image: WorkingImage }): ReactNode {
   const canvasHeight = Math.round(useWindowDimensions().height * CANVAS_HEIGHT_RATIO);
   const isLargeFontScale = useIsLargeFontScale();
@@ -54,7 +52,7 @@ export function CropEditor({ section, image }: { section: ImageSection; image: W
       onSave={() => section.saveCrop(image, edit)}
       footer={hasFooter && <BottomActionBar>{sourceButtons}</BottomActionBar>}
     >
-      <OutlinedCard style={styles.card}>
+      <EditorCard>
         <CropCanvas {...cropProps} image={image} rotationDegrees={rotationDegrees} height={canvasHeight} />
         <CardToolbar>
           <AppButton isCompact variant="text" icon="rotate-right" label="Rotate" onPress={handleRotate} />
@@ -68,7 +66,7 @@ export function CropEditor({ section, image }: { section: ImageSection; image: W
             onPress={() => setAreButtonsVisible(!areButtonsVisible)}
           />
         </CardToolbar>
-      </OutlinedCard>
+      </EditorCard>
       <ScreenScrollView>
         {areButtonsVisible && <CropButtons {...cropProps} />}
         <CropExcerpt image={image} edit={edit} />
@@ -77,7 +75,3 @@ export function CropEditor({ section, image }: { section: ImageSection; image: W
     </ImageEditorScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
-});

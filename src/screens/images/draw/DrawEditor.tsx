@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppButton } from '../../../components/controls/AppButton';
 import { ScreenScrollView } from '../../../components/layout/ScreenScrollView';
 import { NoticeCard } from '../../../components/NoticeCard';
-import { OutlinedCard } from '../../../components/OutlinedCard';
 import type { Stroke } from '../../../domain/images/strokeGeometry';
-import { SPACING } from '../../../theme/tokens';
 import { CardToolbar } from '../CardToolbar';
+import { EditorCard } from '../EditorCard';
 import { ImageEditorScreen } from '../ImageEditorScreen';
 import type { ImageSection } from '../useImageSection';
 import { DrawingPad } from './DrawingPad';
@@ -23,14 +21,14 @@ export function DrawEditor({ section }: { section: ImageSection }): ReactNode {
       hasChanges={strokes.length > 0}
       onSave={() => section.saveDrawing(strokes)}
     >
-      <OutlinedCard style={styles.card}>
+      <EditorCard>
         <DrawingPad strokes={strokes} onStrokeEnd={(stroke) => setStrokes((current) => [...current, stroke])} />
         <Divider bold />
         <CardToolbar>
           <AppButton {...buttonProps} icon="undo" label="Undo" onPress={() => setStrokes(strokes.slice(0, -1))} />
           <AppButton {...buttonProps} icon="eraser" label="Clear" onPress={() => setStrokes([])} />
         </CardToolbar>
-      </OutlinedCard>
+      </EditorCard>
       <ScreenScrollView>
         <NoticeCard
           tone="tip"
@@ -41,7 +39,3 @@ export function DrawEditor({ section }: { section: ImageSection }): ReactNode {
     </ImageEditorScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
-});

@@ -9,6 +9,7 @@ import { formatCount } from '../../../domain/formatCount';
 import { buildStrokePath, PEN, type Stroke } from '../../../domain/images/strokeGeometry';
 import { LIGHT_COLORS, PAGE_COLORS } from '../../../theme/colors';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../../theme/tokens';
+import { useEditorCardWidth } from '../EditorCard';
 
 const PAD_HEIGHT = 260;
 
@@ -21,6 +22,7 @@ interface DrawingPadProps {
 
 /** A white pad in both themes. The stroke under the finger is drawn on the UI thread. */
 export function DrawingPad({ strokes, onStrokeEnd }: DrawingPadProps): ReactNode {
+  const width = useEditorCardWidth();
   const liveStroke = useSharedValue<Stroke>([]);
   const isDrawing = useSharedValue(false);
   const livePathProps = useAnimatedProps(() => ({ d: buildStrokePath(liveStroke.get()) }));
@@ -40,7 +42,9 @@ export function DrawingPad({ strokes, onStrokeEnd }: DrawingPadProps): ReactNode
       isDrawing.set(true);
       liveStroke.set([{ x, y }]);
     })
-    .onUpdate(({ x, y }) => liveStroke.set([...liveStroke.get(), { x, y: clamp(y, 0, PAD_HEIGHT) }]))
+    .onUpdate(({ x, y }) =>
+      liveStroke.set([...liveStroke.get(), { x: clamp(x, 0, width), y: clamp(y, 0, PAD_HEIGHT) }]),
+    )
     // A tap never activates the pan, and still draws a dot.
     .onFinalize(() => {
       isDrawing.set(false);
