@@ -9,10 +9,10 @@ import type { LayoutEngine } from './layoutEngine';
 import { measureDocument } from './measureDocument';
 import type { PagedDocument } from './pagedDocument';
 import { getStackHeightPx, paginateColumn } from './paginateColumn';
-import { splitOversizedBlocks } from './splitOversizedBlocks';
+import { limitBlockLength, splitOversizedBlocks } from './splitOversizedBlocks';
 
 const MAX_SHORT_OVERFLOW_LINE_COUNT = 10;
-// Each pass halves the oversized blocks, so this is enough for a block that is thousands of pages tall.
+// Each pass halves the oversized blocks, so only a block whose height does not come from its text can use them all.
 const MAX_MEASURE_PASS_COUNT = 32;
 
 interface MeasuredColumns {
@@ -23,7 +23,10 @@ interface MeasuredColumns {
 /** Measures `document`, splitting its blocks until every group of segments fits on a page. One pass is usual. */
 async function measureColumns(layoutEngine: LayoutEngine, document: FlowDocument): Promise<MeasuredColumns> {
   const { columnHeightPx } = getPageGeometry(document);
-  let { columns } = document;
+  let columns = {
+    main: document.columns.main.flatMap(limitBlockLength),
+    sidebar: document.columns.sidebar.flatMap(limitBlockLength),
+  };
   for (let passCount = 0; passCount < MAX_MEASURE_PASS_COUNT; passCount++) {
     const measurements = await measureDocument(layoutEngine, { ...document, columns });
     const groups = {

@@ -5,6 +5,8 @@ import type { Segment } from './groupSegments';
 import { getStackHeightPx } from './paginateColumn';
 
 const MAX_WORD_LENGTH = 40;
+// Finding the lines of a paragraph takes time quadratic in its length. This is about three pages of text.
+const MAX_BLOCK_TEXT_LENGTH = 16_000;
 
 /** Returns the start of a word near the middle of `text`, or else the middle itself, never inside a surrogate pair. */
 function findMiddleOffset(text: string): number {
@@ -20,6 +22,14 @@ function halveBlock(block: Block): Block[] {
     { ...block, content: sliceHtml(block.content, 0, offset), keepWithNext: false },
     { ...block, content: sliceHtml(block.content, offset, Infinity), gap: 'none' },
   ];
+}
+
+/** Halves `block` until each part is short enough to measure quickly. */
+export function limitBlockLength(block: Block): Block[] {
+  const { content } = block;
+  const isTooLong =
+    content.markup.length > MAX_BLOCK_TEXT_LENGTH && getTextContent(content).length > MAX_BLOCK_TEXT_LENGTH;
+  return isTooLong ? halveBlock(block).flatMap(limitBlockLength) : [block];
 }
 
 /** Halves the tallest block of each group that is taller than a page, which imported text of any length can cause. */

@@ -29,6 +29,8 @@ export function createPageStylesheet(bodyType: string): string {
       height: var(--page-height);
       padding: var(--margin-top) var(--margin-side) var(--margin-bottom) 0;
       overflow: hidden;
+      /* Without this, WebKit pushes down the line at which the page would end before it is shrunk to fit. */
+      contain: size;
       background: #fff;
       color: var(--body-color);
       font-synthesis: none;

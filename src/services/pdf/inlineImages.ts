@@ -1,10 +1,10 @@
 import type { Resume } from '../../domain/resume/resumeSchema';
+import { getImageMimeType } from '../images/getImageMimeType';
 import type { LayoutServices } from './layoutServices';
 
 async function readDataUri({ documentFiles }: LayoutServices, path: string | null): Promise<string | null> {
   if (!path || !(await documentFiles.hasFile(path))) return null;
-  const mimeType = path.endsWith('.png') ? 'image/png' : 'image/jpeg';
-  return `data:${mimeType};base64,${await documentFiles.readBase64(path)}`;
+  return `data:${getImageMimeType(path)};base64,${await documentFiles.readBase64(path)}`;
 }
 
 /** Returns `resume` with data URIs instead of image paths. An image whose file is missing becomes `null`. */

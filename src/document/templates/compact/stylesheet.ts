@@ -11,7 +11,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     display: flex;
     align-items: flex-end;
     gap: 6mm;
-    padding-bottom: 10px;
+    padding-bottom: 8px;
     border-bottom: 4px solid var(--accent);
   }
 
@@ -21,7 +21,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .name {
-    ${setType(24, 27)};
+    ${setType(24, 26.25)};
   }
 
   .headline {
@@ -43,6 +43,10 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
 
   .title {
     ${setType(10)};
+  }
+
+  .row-aside {
+    ${setType(9, 11.25)};
   }
 
   .subtitle {

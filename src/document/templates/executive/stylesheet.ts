@@ -16,12 +16,12 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .identity {
-    padding-bottom: 24px;
+    padding-bottom: 21px;
     border-bottom: 2px solid var(--title-color);
   }
 
   .name {
-    ${setType(44, 49.5)};
+    ${setType(44, 48)};
     font-weight: 300;
     letter-spacing: -0.02em;
   }

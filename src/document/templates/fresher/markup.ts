@@ -14,10 +14,12 @@ const SKILL_COLUMN_COUNT = 3;
 function renderEducationRow(entry: Entry): Html {
   const { title, subtitle } = renderEntryFields(entry);
   return html`<div class="table-row">
-    <div>${title}</div>
+    <div>
+      <div>${title}</div>
+      <div>${subtitle}</div>
+    </div>
     <div class="table-period">${entry.period}</div>
     <div class="table-grade">${renderField('grade', entry.note)}</div>
-    <div>${subtitle}</div>
   </div>`;
 }
 

@@ -87,14 +87,8 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   .table-row {
     display: grid;
     grid-template-columns: minmax(0, 1fr) 34mm 27mm;
-    grid-template-rows: auto 1fr;
     align-items: baseline;
     column-gap: 3mm;
-  }
-
-  .table-period,
-  .table-grade {
-    grid-row: span 2;
   }
 
   .table-grade {

@@ -11,7 +11,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     display: grid;
     grid-template-columns: minmax(0, 1fr);
     grid-template-rows: 1fr auto;
-    margin: 0 calc(-1 * var(--margin-side)) 8px;
+    margin: 0 calc(-1 * var(--margin-side)) 6px;
     background: var(--accent);
     color: #fff;
   }
