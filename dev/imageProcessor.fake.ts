@@ -1,4 +1,5 @@
-import { getRotatedSize, resolveImageGeometry } from '../src/platform/imageGeometry';
+import { getRotatedSize } from '../src/domain/images/geometry';
+import { resolveImageGeometry } from '../src/platform/imageGeometry';
 import type { ImageOperations, ImageProcessor } from '../src/services/interfaces/images';
 import { type FakeDisk, readDiskFile, writeTemporaryFile } from './fakeDisk';
 import { decodeFakeImage, encodeFakeImage } from './fakeImage';

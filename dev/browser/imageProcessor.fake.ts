@@ -1,10 +1,11 @@
-import { getRotatedSize, resolveImageGeometry } from '../../src/platform/imageGeometry';
+import { getRotatedSize, type Size } from '../../src/domain/images/geometry';
+import { resolveImageGeometry } from '../../src/platform/imageGeometry';
 import type { ImageProcessor } from '../../src/services/interfaces/images';
 import { readDiskFile, writeTemporaryFile } from '../fakeDisk';
 import { simulateMode, type StandInModes } from '../standInModes';
 import { type BrowserDisk, readBlobBytes } from './createBrowserDisk';
 
-function createCanvasContext({ width, height }: { width: number; height: number }): OffscreenCanvasRenderingContext2D {
+function createCanvasContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   const context = new OffscreenCanvas(width, height).getContext('2d');
   if (context === null) throw new Error(`Cannot create a canvas of width ${width} and height ${height}`);
   context.imageSmoothingQuality = 'high';

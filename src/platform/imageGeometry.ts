@@ -1,23 +1,14 @@
 import { clamp } from 'es-toolkit';
+import type { Size } from '../domain/images/geometry';
 import type { CropRectangle, ImageOperations } from '../services/interfaces/images';
-
-interface ImageSize {
-  width: number;
-  height: number;
-}
 
 interface ImageGeometry {
   crop: CropRectangle;
-  outputSize: ImageSize;
-}
-
-/** Returns the size after a rotation by a multiple of 90 degrees. */
-export function getRotatedSize({ width, height }: ImageSize, rotationDegrees = 0): ImageSize {
-  return rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
+  outputSize: Size;
 }
 
 // The native croppers validate the origin and the size separately, never their sum.
-function clampCrop(crop: CropRectangle, imageSize: ImageSize): CropRectangle {
+function clampCrop(crop: CropRectangle, imageSize: Size): CropRectangle {
   const width = clamp(Math.round(crop.width), 1, imageSize.width);
   const height = clamp(Math.round(crop.height), 1, imageSize.height);
   return {
@@ -30,7 +21,7 @@ function clampCrop(crop: CropRectangle, imageSize: ImageSize): CropRectangle {
 
 /** Resolves `operations` to an integer crop inside the rotated image, and an output size that never upscales. */
 export function resolveImageGeometry(
-  rotatedSize: ImageSize,
+  rotatedSize: Size,
   operations: Pick<ImageOperations, 'crop' | 'maxSidePx'>,
 ): ImageGeometry {
   const fullImage = { x: 0, y: 0, width: rotatedSize.width, height: rotatedSize.height };
