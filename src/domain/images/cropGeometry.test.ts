@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dragCrop, getInitialCrop, growCrop, moveCrop, rotateCrop } from './cropGeometry';
 import { listCropHandles, type CropShape } from './cropHandles';
 import { getBoundsSize } from './geometry';
