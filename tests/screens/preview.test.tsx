@@ -27,7 +27,7 @@ it('disables exports until the pages are laid out', async () => {
 it.each([
   [{ layoutEngine: 'failing' }, 'Could not create PDF, try again'],
   [{ pdfPrinter: 'failing' }, 'Could not create PDF, try again'],
-  [{ pdfPrinter: 'full' }, 'Storage is full, free up space and try again'],
+  [{ pdfPrinter: 'full' }, 'Storage is full, free up space'],
 ] as const)('with %j shows "%s" and disables exports', async (modes, expectedMessage) => {
   await renderResumeRoute('preview', { modes });
 

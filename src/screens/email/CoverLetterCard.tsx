@@ -46,7 +46,7 @@ export function CoverLetterCard({ form }: { form: EmailForm }): ReactNode {
           form={form}
           name="newText"
           label="Your letter"
-          helperText="You can use {company} and {fullName}"
+          helperText="Fills in {company} and {fullName}"
           minLineCount={5}
           characterLimit={MAX_LENGTH.letterBody}
         />

@@ -39,5 +39,5 @@ export function LetterExcerpt({ body, values }: LetterExcerptProps): ReactNode {
 
 const styles = StyleSheet.create({
   excerpt: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', padding: SPACING.md, borderRadius: RADIUS.input },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { PickerField } from '../../components/forms/PickerField';
-import { OptionSheet, type SheetOption } from '../../components/overlays/OptionSheet';
+import { OptionSheet } from '../../components/overlays/OptionSheet';
 import type { CoverLetter } from '../../domain/coverLetter/coverLetterSchema';
 import { NEW_TEXT_ID, NO_LETTER_ID } from '../../domain/coverLetter/emailForm';
 
@@ -20,7 +20,7 @@ export function LetterSelector({ coverLetters, letterId, onChange }: LetterSelec
     label: title,
     description: company ? `Saved letter for ${company}` : 'Saved letter',
   }));
-  const options: SheetOption<string>[] = [...savedOptions, NEW_TEXT_OPTION, NO_LETTER_OPTION];
+  const options = [...savedOptions, NEW_TEXT_OPTION, NO_LETTER_OPTION];
   const selectedOption = options.find(({ value }) => value === letterId) ?? NO_LETTER_OPTION;
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { FieldFooter } from '../../components/forms/FieldFooter';
@@ -8,6 +8,7 @@ import { OutlinedCard } from '../../components/OutlinedCard';
 import { OverlineLabel } from '../../components/OverlineLabel';
 import { countWords } from '../../domain/countWords';
 import type { letterFormSchema } from '../../domain/coverLetter/letterFormSchema';
+import type { LetterStarter } from '../../domain/coverLetter/letterStarters';
 import { formatCount } from '../../domain/formatCount';
 import { MAX_LENGTH } from '../../domain/limits';
 import { SPACING } from '../../theme/tokens';
@@ -20,12 +21,18 @@ const COUNTER_THRESHOLD = MAX_LENGTH.letterBody * 0.8;
 interface LetterBodyFieldProps {
   form: FormOf<typeof letterFormSchema>;
   selectionProps: SelectionProps;
+  onSelectStarter: (starter: LetterStarter) => void;
 }
 
-export function LetterBodyField({ form, selectionProps }: LetterBodyFieldProps): ReactNode {
+export function LetterBodyField({ form, selectionProps, onSelectStarter }: LetterBodyFieldProps): ReactNode {
   const { colors, dark: isDark } = useTheme();
   const { value, errorMessage, onChange, onBlur, containerRef, inputRef } = useFormField(form, 'body');
   const counter = { length: value.length, limit: MAX_LENGTH.letterBody };
+
+  // Focusing only after an insertion has rendered keeps the input from reporting its earlier cursor.
+  useEffect(() => {
+    if (selectionProps.selection) inputRef.current?.focus();
+  }, [selectionProps.selection, inputRef]);
 
   return (
     <View ref={containerRef} collapsable={false}>
@@ -34,7 +41,7 @@ export function LetterBodyField({ form, selectionProps }: LetterBodyFieldProps):
         <View style={styles.status}>
           <FieldFooter errorMessage={errorMessage} counter={value.length >= COUNTER_THRESHOLD ? counter : undefined} />
         </View>
-        {value === '' && <LetterStarterChips form={form} />}
+        {value === '' && <LetterStarterChips onSelect={onSelectStarter} />}
         <TextInput
           {...selectionProps}
           ref={inputRef}

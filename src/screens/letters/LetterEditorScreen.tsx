@@ -8,6 +8,7 @@ import { EqualColumns } from '../../components/layout/EqualColumns';
 import { NotFoundScreen } from '../../components/NotFoundScreen';
 import type { CoverLetter } from '../../domain/coverLetter/coverLetterSchema';
 import { letterFormSchema, type LetterFormValues } from '../../domain/coverLetter/letterFormSchema';
+import type { LetterStarter } from '../../domain/coverLetter/letterStarters';
 import { MAX_LENGTH } from '../../domain/limits';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { getCreationContext } from '../../services/getCreationContext';
@@ -20,6 +21,7 @@ import { useCursorInsertion } from './useCursorInsertion';
 
 const NEW_LETTER_ID = 'new';
 const EMPTY_VALUES: LetterFormValues = { title: '', addressee: '', company: '', body: '' };
+const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function LetterEditorScreen(): ReactNode {
   const { letterId } = useLocalSearchParams<{ letterId: string }>();
@@ -33,14 +35,19 @@ export function LetterEditorScreen(): ReactNode {
 function LetterForm({ letter }: { letter: CoverLetter | undefined }): ReactNode {
   const { title, addressee, company, body } = letter ?? EMPTY_VALUES;
   const form = useSchemaForm(letterFormSchema, { title, addressee, company, body });
-  const { selectionProps, insertAtCursor } = useCursorInsertion();
+  const { selectionProps, insertAtCursor, resetSelection } = useCursorInsertion();
   const [toolbarSize, handleToolbarLayout] = useLayoutSize();
 
   function handleInsert(placeholder: string): void {
     playHaptic('selection');
-    form.setFocus('body');
-    const nextBody = insertAtCursor(form.getValues('body'), placeholder);
-    form.setValue('body', nextBody, { shouldDirty: true, shouldValidate: true });
+    form.setValue('body', insertAtCursor(form.getValues('body'), placeholder), SET_VALUE_OPTIONS);
+  }
+
+  function handleSelectStarter(starter: LetterStarter): void {
+    playHaptic('selection');
+    resetSelection();
+    form.setValue('body', starter.body, SET_VALUE_OPTIONS);
+    if (form.getValues('title').trim() === '') form.setValue('title', `${starter.title} letter`, SET_VALUE_OPTIONS);
   }
 
   function handleSave(values: LetterFormValues): void {
@@ -73,7 +80,7 @@ function LetterForm({ letter }: { letter: CoverLetter | undefined }): ReactNode 
           <FormTextField {...COMPANY_FIELD_PROPS} form={form} nextName="body" />
         </EqualColumns>
       </FormCard>
-      <LetterBodyField form={form} selectionProps={selectionProps} />
+      <LetterBodyField form={form} selectionProps={selectionProps} onSelectStarter={handleSelectStarter} />
     </FormScreen>
   );
 }

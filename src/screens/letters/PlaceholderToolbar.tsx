@@ -7,6 +7,7 @@ import { AppChip } from '../../components/controls/AppChip';
 import { BottomActionBar } from '../../components/layout/BottomActionBar';
 import { OverlineLabel } from '../../components/OverlineLabel';
 import { PLACEHOLDER_NAMES } from '../../domain/coverLetter/placeholders';
+import { useIsLargeFontScale } from '../../hooks/useIsLargeFontScale';
 import { SPACING } from '../../theme/tokens';
 
 interface PlaceholderToolbarProps {
@@ -18,6 +19,7 @@ interface PlaceholderToolbarProps {
 export function PlaceholderToolbar({ onInsert, onLayout }: PlaceholderToolbarProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasCaptions = !useIsLargeFontScale();
 
   return (
     // The offset moves the bar's bottom inset behind the keyboard.
@@ -29,7 +31,7 @@ export function PlaceholderToolbar({ onInsert, onLayout }: PlaceholderToolbarPro
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.chips}
         >
-          <OverlineLabel label="Insert" />
+          {hasCaptions && <OverlineLabel label="Insert" />}
           {PLACEHOLDER_NAMES.map((name) => (
             <AppChip
               key={name}
@@ -40,7 +42,7 @@ export function PlaceholderToolbar({ onInsert, onLayout }: PlaceholderToolbarPro
             />
           ))}
         </ScrollView>
-        {!isKeyboardVisible && (
+        {hasCaptions && !isKeyboardVisible && (
           <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.hint}>
             Filled in when you send the letter
           </AppText>

@@ -13,6 +13,8 @@ interface CursorInsertion {
   selectionProps: SelectionProps;
   /** Returns `text` with `insertion` in place of the selection, or at its end when it has had no cursor yet. */
   insertAtCursor: (text: string, insertion: string) => string;
+  /** For when code replaces the whole text, after which iOS does not report the moved cursor. */
+  resetSelection: () => void;
 }
 
 export function useCursorInsertion(): CursorInsertion {
@@ -28,8 +30,13 @@ export function useCursorInsertion(): CursorInsertion {
     return textBeforeCursor + text.slice(Math.max(start, end));
   }
 
+  function resetSelection(): void {
+    selectionRef.current = null;
+  }
+
   return {
     insertAtCursor,
+    resetSelection,
     selectionProps: {
       selection: requestedSelection,
       onChange: () => setRequestedSelection(undefined),

@@ -1,7 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { View } from 'react-native';
 import { AppHeader } from '../../components/layout/AppHeader';
 import { Screen } from '../../components/layout/Screen';
 import { getTemplate } from '../../document/templates/registry';
@@ -10,6 +9,7 @@ import { useCurrentResume } from '../../hooks/useCurrentResume';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Pdf } from '../../hooks/usePdf';
 import { useSettingsStore } from '../../store/settingsStore';
+import { LoadingBar } from './LoadingBar';
 import { PdfErrorState } from './PdfErrorState';
 import { PreviewPages, type CoveringSheet } from './PreviewPages';
 import { usePreviewBackdrop } from './usePreviewBackdrop';
@@ -45,15 +45,7 @@ export function PdfScreen({ title, pdf, headerActions, footer, sheet }: PdfScree
       ) : (
         <PreviewPages document={pdf.document} headerHeight={headerSize.height} sheet={sheet} />
       )}
-      {isLoading && (
-        <View style={styles.progress}>
-          <ProgressBar indeterminate aria-label="Creating your PDF" />
-        </View>
-      )}
+      {isLoading && <LoadingBar label="Creating your PDF" />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { position: 'absolute', top: 0, right: 0, left: 0, height: 4 },
-});
