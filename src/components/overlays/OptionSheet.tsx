@@ -1,14 +1,8 @@
 import type { ReactNode } from 'react';
-import { playHaptic } from '../../services/playHaptic';
-import { AppIcon } from '../AppIcon';
-import { ListRow } from '../lists/ListRow';
+import { RadioRows, type RadioOption } from '../lists/RadioRows';
 import { BottomSheet } from './BottomSheet';
 
-export interface SheetOption<Value> {
-  value: Value;
-  label: string;
-  description?: string;
-}
+export type SheetOption<Value> = RadioOption<Value>;
 
 interface OptionSheetProps<Value> {
   title: string;
@@ -27,31 +21,13 @@ export function OptionSheet<Value extends string>({
   ...sheetProps
 }: OptionSheetProps<Value>): ReactNode {
   function handleSelect(selectedValue: Value): void {
-    playHaptic('selection');
     sheetProps.onClose();
     onChange(selectedValue);
   }
 
   return (
     <BottomSheet {...sheetProps}>
-      {options.map((option) => (
-        <ListRow
-          key={option.value}
-          isInSheet
-          role="radio"
-          isChecked={option.value === value}
-          leading={
-            option.value === value ? (
-              <AppIcon name="radiobox-marked" color="primary" />
-            ) : (
-              <AppIcon name="radiobox-blank" />
-            )
-          }
-          title={option.label}
-          subtitle={option.description}
-          onPress={() => handleSelect(option.value)}
-        />
-      ))}
+      <RadioRows isInSheet options={options} value={value} onChange={handleSelect} />
     </BottomSheet>
   );
 }

@@ -10,6 +10,8 @@ import type {
   Project,
 } from '../../../domain/resume/itemSchemas';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** What a list shows below an item's title. */
 export interface ItemDetails {
   subtitle?: string | null;
@@ -20,7 +22,7 @@ export interface ItemDetails {
 export type ItemDescriber<Item> = (item: Item, context: FormatContext) => ItemDetails;
 
 export function describeJob(job: Experience, context: FormatContext): ItemDetails {
-  const note = job.details.length > 0 ? formatCount(job.details.length, 'bullet') : null;
+  const note = job.details.length > 0 ? formatCount(job.details.length, 'bullet').replace(' ', NO_BREAK_SPACE) : null;
   return { subtitle: job.company, note, period: formatPeriod(job, context) };
 }
 

@@ -12,10 +12,11 @@ import { LimitNotice } from '../shared/LimitNotice';
 
 const LINK_EXAMPLES = ['linkedin.com/in/alex', 'github.com/alex'];
 
-/** The website and the optional links below it. */
 export function LinkFields({ form }: { form: FormOf<typeof personalFormSchema> }): ReactNode {
   const { fields, append, insert, remove } = useFieldArray({ control: form.control, name: 'links' });
   const offerUndo = useUndoSnackbar();
+  // Save focuses errors in registration order. This keeps links that are added later ahead of the fields below.
+  form.register('links');
 
   function addLink(): void {
     // Undoing an earlier removal could now exceed the limit.
@@ -31,13 +32,6 @@ export function LinkFields({ form }: { form: FormOf<typeof personalFormSchema> }
 
   return (
     <>
-      <WebAddressField
-        form={form}
-        name="website"
-        nextName={fields.length > 0 ? 'links.0.url' : 'address'}
-        label="Website"
-        placeholder="e.g. example.com/alex"
-      />
       {fields.map(({ id }, index) => (
         <FieldActionRow key={id} icon="close" label={`Remove link ${index + 1}`} onPress={() => removeLink(index)}>
           <WebAddressField

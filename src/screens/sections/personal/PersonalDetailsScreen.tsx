@@ -9,6 +9,7 @@ import { normalizePhone } from '../../../domain/text/phone';
 import { useCurrentResume } from '../../../hooks/useCurrentResume';
 import { DateField } from '../fields/DateField';
 import { LineField } from '../fields/LineField';
+import { WebAddressField } from '../fields/WebAddressField';
 import { LinkFields } from './LinkFields';
 import { PersonalFormScreen } from './PersonalFormScreen';
 
@@ -59,6 +60,15 @@ export function PersonalDetailsScreen(): ReactNode {
           keyboardType="phone-pad"
           autoComplete="tel"
           normalizeText={normalizePhone}
+        />
+        <WebAddressField
+          form={form}
+          name="website"
+          label="Website"
+          placeholder="e.g. example.com/alex"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus(form.getValues('links').length > 0 ? 'links.0.url' : 'address')}
         />
         <LinkFields form={form} />
       </FormCard>

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { AppIconButton } from '../../../components/controls/AppIconButton';
 import { TextField } from '../../../components/forms/TextField';
 import type { QuickAddPlan } from '../../../domain/forms/planQuickAdd';
@@ -50,6 +50,13 @@ export function QuickAddField<Item extends ListItem>({
     inputRef.current?.focus();
   }
 
+  function handleReturnKey(): void {
+    // Return can accept an autocorrection, whose change event has not been rendered yet.
+    const latestText = getPendingText(draftId);
+    if (latestText === '') Keyboard.dismiss();
+    else handleSubmit(latestText);
+  }
+
   if (remainingCapacity === 0)
     return <LimitNotice itemCount={items.length} maxCount={maxCount} pluralNoun={pluralNoun} pendingText={text} />;
   return (
@@ -70,7 +77,7 @@ export function QuickAddField<Item extends ListItem>({
           submitBehavior="submit"
           onChangeText={handleChange}
           onLineBreak={handleSubmit}
-          onSubmitEditing={() => handleSubmit(getPendingText(draftId))}
+          onSubmitEditing={handleReturnKey}
           onBlur={() => setLastPlan(undefined)}
         />
       </View>

@@ -78,10 +78,12 @@ export function SkillRow({
               onPress={() => list.updateItem({ ...skill, isHidden: !skill.isHidden })}
               style={styles.lastTextButton}
             />
-            {isLargeFontScale && nameButtons}
-            {buildMoveActions(index, list.items.length, list.moveItem).map(({ icon, label, onPress }) => (
-              <AppIconButton key={label} icon={icon} label={label} onPress={onPress} />
-            ))}
+            <View style={styles.iconButtons}>
+              {isLargeFontScale && nameButtons}
+              {buildMoveActions(index, list.items.length, list.moveItem).map(({ icon, label, onPress }) => (
+                <AppIconButton key={label} icon={icon} label={label} onPress={onPress} />
+              ))}
+            </View>
           </View>
         </Animated.View>
       )}
@@ -93,5 +95,6 @@ const styles = StyleSheet.create({
   firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: SPACING.xs },
+  iconButtons: { flexDirection: 'row' },
   lastTextButton: { marginRight: 'auto' },
 });

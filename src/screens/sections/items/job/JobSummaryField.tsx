@@ -10,6 +10,8 @@ import { ParagraphField } from '../../fields/ParagraphField';
 export function JobSummaryField({ form }: { form: FormOf<ExperienceFormSchema> }): ReactNode {
   const hasSummary = useWatch({ control: form.control, name: 'summary', compute: (summary) => summary !== '' });
   const [isEditing, setIsEditing] = useState(false);
+  // Save focuses errors in registration order, so the field registers before it is shown.
+  form.register('summary');
 
   if (!hasSummary && !isEditing)
     return <FormCardButton icon="plus" label="Add summary" onPress={() => setIsEditing(true)} />;
