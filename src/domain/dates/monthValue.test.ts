@@ -1,4 +1,4 @@
-import { formatMonthValue, isMonthBefore } from './monthValue';
+import { formatMonthValue, isMonthBefore, isMonthInPeriod } from './monthValue';
 
 describe('formatMonthValue', () => {
   it.each([
@@ -21,5 +21,21 @@ describe('isMonthBefore', () => {
     ['Summer 2019', '2023-05', false],
   ])('compares %s with %s as %s', (monthValue, otherMonthValue, expectedResult) => {
     expect(isMonthBefore(monthValue, otherMonthValue)).toBe(expectedResult);
+  });
+});
+
+describe('isMonthInPeriod', () => {
+  it.each([
+    ['2023-04', false],
+    ['2023-05', true],
+    ['2023-11', true],
+    ['2023-12', false],
+    ['2023', true],
+  ])('answers for %s in May to November 2023 with %s', (monthValue, expected) => {
+    expect(isMonthInPeriod(monthValue, '2023-05', '2023-11')).toBe(expected);
+  });
+
+  it('is false for a period with a free-text start', () => {
+    expect(isMonthInPeriod('2023-06', 'Summer 2021', '2023-11')).toBe(false);
   });
 });
