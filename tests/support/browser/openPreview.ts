@@ -21,7 +21,7 @@ export interface PreviewOptions extends SeedData {
   preparePage?: (page: Page) => unknown;
 }
 
-async function buildLocalStorage(options: PreviewOptions): Promise<{ name: string; value: string }[]> {
+async function buildLocalStorage(options: PreviewOptions): Promise<Record<string, string>> {
   const storage = new Map<string, string>();
   const workingModes = createStandInModes();
   const keyValueStore = createFakeKeyValueStore(workingModes, createKeyValueEntries(storage));
@@ -29,7 +29,14 @@ async function buildLocalStorage(options: PreviewOptions): Promise<{ name: strin
   await writeSeedData({ keyValueStore, documentFiles }, options);
   // Like the release, the preview shows no ads unless `modes` asks for them.
   saveModes(storage, { ads: 'refusing', ...options.modes });
-  return [...storage].map(([name, value]) => ({ name, value }));
+  return Object.fromEntries(storage);
+}
+
+// Runs in the page before the app does. A reload keeps whatever the app has stored since.
+function seedLocalStorageOnce(entries: Record<string, string>): void {
+  if (location.protocol === 'about:' || sessionStorage.getItem('isSeeded')) return;
+  Object.assign(localStorage, entries);
+  sessionStorage.setItem('isSeeded', 'true');
 }
 
 /** Opens the browser preview in a new context with the given seed data. Closing the page closes its context. */
@@ -43,11 +50,8 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
     deviceScaleFactor: options.deviceScaleFactor,
     colorScheme: options.colorScheme,
     hasTouch: options.hasTouch,
-    storageState: {
-      cookies: [],
-      origins: [{ origin: new URL(previewUrl).origin, localStorage: await buildLocalStorage(options) }],
-    },
   });
+  await page.addInitScript(seedLocalStorageOnce, await buildLocalStorage(options));
   // Disconnects Fast Refresh, so that editing a file does not reload a page under test.
   await page.routeWebSocket(/\/(hot|message)$/, () => {});
   await options.preparePage?.(page);
@@ -62,7 +66,7 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
 export async function setStandInModes(page: Page, modes: Partial<StandInModes>): Promise<void> {
   await page.evaluate(
     (entries) => {
-      for (const { name, value } of entries) localStorage.setItem(name, value);
+      Object.assign(localStorage, entries);
       window.dispatchEvent(new Event('storage'));
     },
     await buildLocalStorage({ modes }),
