@@ -1,5 +1,5 @@
 import { createSampleSeedData } from '../../dev/seed/seedPresets';
-import { chooseFile, downloadFile } from '../support/browser/fileTransfers';
+import { chooseFile, downloadFile } from '../../scripts/preview/fileTransfers';
 import { setUpPreview } from '../support/browser/setUpPreview';
 
 const openPreview = setUpPreview();

@@ -1,4 +1,4 @@
-import { dragByTouch } from '../support/browser/dragByTouch';
+import { dragByTouch } from '../../scripts/preview/dragByTouch';
 import { setUpPreview } from '../support/browser/setUpPreview';
 import { buildExperience, buildResume } from '../support/builders';
 

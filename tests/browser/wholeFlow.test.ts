@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import { readPdf } from '../pdf/support/readPdf';
-import { downloadFile } from '../support/browser/fileTransfers';
+import { downloadFile } from '../../scripts/preview/fileTransfers';
 import { setUpPreview } from '../support/browser/setUpPreview';
 
 const openPreview = setUpPreview();

@@ -1,6 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 import { launchChromium } from '../../../scripts/chromium/launchChromium';
-import { openPreview, type PreviewOptions } from './openPreview';
+import { openPreview, type PreviewOptions } from '../../../scripts/preview/openPreview';
 
 /** Runs one Chromium for the calling test file and returns its `openPreview`. An uncaught page error fails the test. */
 export function setUpPreview(): (options?: PreviewOptions) => Promise<Page> {

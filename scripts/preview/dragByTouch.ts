@@ -16,7 +16,7 @@ export async function dragByTouch(locator: Locator, offset: { x?: number; y?: nu
 
   const page = locator.page();
   const session = await page.context().newCDPSession(page);
-  const getTouchPoints = (progress: number) => [
+  const getTouchPoints = (progress: number): { x: number; y: number }[] => [
     { x: box.x + box.width / 2 + (offset.x ?? 0) * progress, y: box.y + box.height / 2 + (offset.y ?? 0) * progress },
   ];
 

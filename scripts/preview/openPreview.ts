@@ -1,9 +1,9 @@
 import type { Browser, Page } from 'playwright-core';
-import { createKeyValueEntries, createPersistentDisk, saveModes } from '../../../dev/browser/previewStorage';
-import { createFakeFileStore } from '../../../dev/fileStore.fake';
-import { createFakeKeyValueStore } from '../../../dev/keyValueStore.fake';
-import { type SeedData, writeSeedData } from '../../../dev/seed/writeSeedData';
-import { createStandInModes, type StandInModes } from '../../../dev/standInModes';
+import { createKeyValueEntries, createPersistentDisk, saveModes } from '../../dev/browser/previewStorage';
+import { createFakeFileStore } from '../../dev/fileStore.fake';
+import { createFakeKeyValueStore } from '../../dev/keyValueStore.fake';
+import { type SeedData, writeSeedData } from '../../dev/seed/writeSeedData';
+import { createStandInModes, type StandInModes } from '../../dev/standInModes';
 
 // Long enough for a dev server to bundle with a cold cache.
 const LAUNCH_TIMEOUT_MS = 240_000;
