@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
+import { omitHiddenContent } from '../resume/omitHiddenContent';
 import type { Resume } from '../resume/resumeSchema';
-import { omitHiddenContent } from './omitHiddenContent';
 
 /** Lists the printed texts that can show a skill. Contact details, employers, schools and places cannot. */
 export function listPrintedTexts(resume: Resume): string[] {

@@ -1,3 +1,4 @@
+import { omitHiddenContent } from '../resume/omitHiddenContent';
 import type { Resume } from '../resume/resumeSchema';
 import { findDuplicateSkills } from './checks/findDuplicateSkills';
 import { findExampleText } from './checks/findExampleText';
@@ -14,7 +15,6 @@ import { findRepeatedVerbs } from './checks/findRepeatedVerbs';
 import { findStarterPlaceholders } from './checks/findStarterPlaceholders';
 import { findWeakOpenings } from './checks/findWeakOpenings';
 import type { Finding } from './finding';
-import { omitHiddenContent } from './omitHiddenContent';
 
 /** What the checks need to know beyond the resume. */
 interface ChecklistContext {

@@ -1,6 +1,6 @@
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { isCustomSectionId } from '../../domain/resume/sectionIds';
-import { omitHiddenContent } from '../../domain/review/omitHiddenContent';
+import { omitHiddenContent } from '../../domain/resume/omitHiddenContent';
 import type { JsonObject } from './jsonValues';
 import type { Presentation } from './presentationSchema';
 import { STANDARD_SECTIONS, type KeyedSection } from './vocabulary';

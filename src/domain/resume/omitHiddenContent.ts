@@ -1,6 +1,6 @@
-import type { ListItem } from '../resume/itemSchemas';
-import type { Resume } from '../resume/resumeSchema';
-import type { SectionId } from '../resume/sectionIds';
+import type { ListItem } from './itemSchemas';
+import type { Resume } from './resumeSchema';
+import type { SectionId } from './sectionIds';
 
 /** Returns `resume` without its hidden items and without the text of its hidden sections. */
 export function omitHiddenContent(resume: Resume): Resume {
