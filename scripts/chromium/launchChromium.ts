@@ -5,12 +5,13 @@ import { chromium, type Browser } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH)) throw new Error(`CHROMIUM_PATH "${CHROMIUM_PATH}" does not exist`);
-    return CHROMIUM_PATH;
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (!existsSync(configuredPath)) throw new Error(`CHROMIUM_PATH "${configuredPath}" does not exist`);
+    return configuredPath;
   }
-  const executablePath = PATH.split(path.delimiter)
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => existsSync(candidatePath));
   if (!executablePath) {

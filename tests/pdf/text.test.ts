@@ -30,6 +30,14 @@ describe.each(TEMPLATE_IDS)('%s', (templateId) => {
     expect((await printResume(buildResume({ templateId, personal: { objective } }))).text).toContain(objective);
   });
 
+  it('extracts the name alone on its line, even at tight spacing', async () => {
+    const style = { textSize: 'large', spacing: 'tight', fitToOnePage: false } as const;
+
+    const pdf = await printResume(buildResume({ templateId, style, personal: { headline: 'Analyst' } }));
+
+    expect(pdf.pages[0].lines).toEqual(['Maya Okonedo', 'Analyst']);
+  });
+
   it('prints a heading alone on its line, in capitals and a bold font', async () => {
     const pdf = await printResume(buildResume({ templateId, experience: [buildExperience()] }));
 

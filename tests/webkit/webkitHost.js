@@ -1,5 +1,5 @@
 // Runs in gjs. It reads one JSON request per line from stdin, and prints one JSON response per line.
-/* global imports, print */
+/* global imports */
 imports.gi.versions.Gtk = '3.0';
 imports.gi.versions.WebKit2 = '4.1';
 const { Gio, GLib, Gtk, WebKit2: WebKit } = imports.gi;

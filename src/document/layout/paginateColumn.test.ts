@@ -1,5 +1,5 @@
 import { groupBy, range, sum } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { groupSegments } from './groupSegments';
 import { paginateColumn } from './paginateColumn';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { html } from './html';
 import { getTextContent, sliceHtml } from './sliceHtml';
 

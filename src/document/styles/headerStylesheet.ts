@@ -49,6 +49,7 @@ export const createHeaderStylesheet: StylesheetFactory = (setType) => css`
   .icon-contact .icon {
     width: 1.08em;
     height: 1.08em;
+    margin-top: -0.4em;
     color: var(--accent);
     transform: translateY(0.19em);
   }

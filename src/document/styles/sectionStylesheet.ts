@@ -40,6 +40,8 @@ export const createSectionStylesheet: StylesheetFactory = (setType) => css`
 
   .row-aside {
     max-width: 42%;
+    /* Baselines round differently at each device scale. This keeps that out of the row's height. */
+    margin-block: -2px;
     text-align: end;
   }
 

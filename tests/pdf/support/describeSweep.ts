@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { PagedDocument } from '../../../src/document/layout/pagedDocument';
 import { renderPreviewHtml } from '../../../src/document/render/renderPreviewHtml';
 import { MOVABLE_SECTION_KEYS } from '../../../src/domain/resume/sectionIds';

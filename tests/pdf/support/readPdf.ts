@@ -39,8 +39,11 @@ async function readPage(document: PDFDocumentProxy, pageNumber: number): Promise
   ]);
   const items = content.items.filter((item) => 'str' in item);
   const [, , widthPt, heightPt] = page.view;
+  // PDF.js reports no space when the text jumps back to another column on the same baseline.
+  const jumpsBack = (index: number) =>
+    items[index + 1]?.str && items[index + 1].transform[4] < items[index].transform[4];
   const lines = items
-    .map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str))
+    .map(({ str, hasEOL }, index) => (hasEOL ? `${str}\n` : `${str}${jumpsBack(index) ? ' ' : ''}`))
     .join('')
     .trim()
     .split('\n');

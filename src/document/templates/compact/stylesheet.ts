@@ -45,10 +45,6 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     ${setType(10)};
   }
 
-  .row-aside {
-    ${setType(9, 11.25)};
-  }
-
   .subtitle {
     color: var(--accent);
   }

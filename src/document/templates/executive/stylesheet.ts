@@ -16,7 +16,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .identity {
-    padding-bottom: 21px;
+    padding-bottom: 24px;
     border-bottom: 2px solid var(--title-color);
   }
 
@@ -28,6 +28,8 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
 
   .headline {
     ${setType(14, 19.5)};
+    /* Parsers join the headline to the name when their baselines are closer than half the name's size. */
+    margin-top: 4px;
   }
 
   .headline,
@@ -55,10 +57,6 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
 
   .heading {
     ${setType(9.5, 12.75)};
-  }
-
-  .row-aside {
-    ${setType(9, 12)};
   }
 
   .topic-objective .paragraph {

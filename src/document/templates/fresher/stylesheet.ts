@@ -91,6 +91,10 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     column-gap: 3mm;
   }
 
+  .table-period {
+    margin-block: -2px;
+  }
+
   .table-grade {
     color: var(--accent);
     font-weight: 600;

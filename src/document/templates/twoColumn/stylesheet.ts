@@ -26,7 +26,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
 
   .headline {
     ${setType(13.5, 18)};
-    margin-top: 2px;
+    margin-top: 4px;
   }
 
   .contacts {
@@ -100,6 +100,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
 
   .item-note {
     ${setType(9)};
+    margin-block: -2px;
   }
 
   .bar-track {
