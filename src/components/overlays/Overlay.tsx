@@ -24,7 +24,11 @@ interface OverlayProps extends PropsWithChildren {
   isBackdropVisible?: boolean;
 }
 
-/** The modal layer of sheets and dialogs. A backdrop press, Android Back and the iOS escape gesture close it. */
+/**
+ * The modal layer of sheets and dialogs. A backdrop press, Android Back and the iOS escape gesture close it.
+ * The portal renders `children` one commit late, so the state of a text input must live among them: given a late
+ * `value`, `TextInput` reverts each keystroke, which moves the cursor and ends the keyboard's composition.
+ */
 export function Overlay({ onClose, isBackdropVisible = true, children }: OverlayProps): ReactNode {
   const colors = useThemeColors();
   const handleBackPress = useEffectEvent(() => {
@@ -43,7 +47,8 @@ export function Overlay({ onClose, isBackdropVisible = true, children }: Overlay
 
   return (
     <Portal>
-      <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      {/* A flattened view would not receive the escape gesture. */}
+      <View collapsable={false} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
         <Animated.View
           entering={FadeIn.duration(OVERLAY_ENTER_DURATION_MS)}
           exiting={FadeOut.duration(OVERLAY_EXIT_DURATION_MS)}

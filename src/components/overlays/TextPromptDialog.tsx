@@ -5,7 +5,8 @@ import { AppButton } from '../controls/AppButton';
 import { AppChip } from '../controls/AppChip';
 import { ChipRow } from '../controls/ChipRow';
 import { TextField, type TextFieldProps } from '../forms/TextField';
-import { AppDialog } from './AppDialog';
+import { DialogCard } from './DialogCard';
+import { Overlay } from './Overlay';
 
 interface TextPromptDialogProps extends Pick<
   TextFieldProps,
@@ -21,7 +22,16 @@ interface TextPromptDialogProps extends Pick<
 }
 
 /** Edits one line of text. */
-export function TextPromptDialog({
+export function TextPromptDialog(props: TextPromptDialogProps): ReactNode {
+  return (
+    <Overlay onClose={props.onClose}>
+      <TextPromptCard {...props} />
+    </Overlay>
+  );
+}
+
+/** Holds the text inside the portal, as `Overlay` requires. */
+function TextPromptCard({
   title,
   initialText,
   suggestions = [],
@@ -48,7 +58,7 @@ export function TextPromptDialog({
     </>
   );
   return (
-    <AppDialog title={title} actions={actions} onClose={onClose}>
+    <DialogCard title={title} actions={actions}>
       <TextField
         {...fieldProps}
         autoFocus
@@ -71,6 +81,6 @@ export function TextPromptDialog({
           ))}
         </ChipRow>
       )}
-    </AppDialog>
+    </DialogCard>
   );
 }

@@ -18,7 +18,7 @@ interface DeleteAllDialogProps {
 
 export function DeleteAllDialog({ onExportBackup, onConfirm, onClose }: DeleteAllDialogProps): ReactNode {
   const { resumesLabel, coverLettersLabel } = useDocumentCounts();
-  const [confirmationText, setConfirmationText] = useState('');
+  const [isWordTyped, setIsWordTyped] = useState(false);
   const message = (
     <>
       This removes <AppText style={styles.count}>{resumesLabel}</AppText>,{' '}
@@ -32,21 +32,35 @@ export function DeleteAllDialog({ onExportBackup, onConfirm, onClose }: DeleteAl
       title="Delete all data?"
       message={message}
       confirmLabel="Delete all"
-      isConfirmDisabled={confirmationText.trim().toUpperCase() !== CONFIRMATION_WORD}
+      isConfirmDisabled={!isWordTyped}
       onConfirm={onConfirm}
       onClose={onClose}
     >
       <AppButton variant="text" label="Export a backup first" onPress={onExportBackup} style={styles.backupButton} />
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={confirmationText}
-        onChangeText={setConfirmationText}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <ConfirmationField onMatchChange={setIsWordTyped} />
     </ConfirmDialog>
+  );
+}
+
+/** Holds the text inside the dialog's portal, as `Overlay` requires. */
+function ConfirmationField({ onMatchChange }: { onMatchChange: (isMatch: boolean) => void }): ReactNode {
+  const [text, setText] = useState('');
+
+  function handleChangeText(newText: string): void {
+    setText(newText);
+    onMatchChange(newText.trim().toUpperCase() === CONFIRMATION_WORD);
+  }
+
+  return (
+    <TextField
+      label={`Type ${CONFIRMATION_WORD} to confirm`}
+      value={text}
+      onChangeText={handleChangeText}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="done"
+    />
   );
 }
 
