@@ -1,3 +1,5 @@
+import { NavigationBar } from 'expo-navigation-bar';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
@@ -11,6 +13,7 @@ export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
   const systemColorScheme = useColorScheme();
   const colorScheme = themeMode === 'automatic' ? systemColorScheme : themeMode;
   const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const systemBarStyle = theme.dark ? 'light' : 'dark';
 
   // The native root view shows during screen transitions.
   useEffect(() => {
@@ -19,8 +22,10 @@ export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <PaperProvider theme={theme}>
-      <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      {children}
+      <StatusBar style={systemBarStyle} />
+      <NavigationBar style={systemBarStyle} />
+      {/* A native stack shows this theme's background around the screens in a transition. */}
+      <ThemeProvider value={theme.dark ? DarkTheme : DefaultTheme}>{children}</ThemeProvider>
     </PaperProvider>
   );
 }
