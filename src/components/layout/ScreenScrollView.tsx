@@ -10,7 +10,13 @@ export const ScrollViewRefContext = createContext<AnimatedRef<Animated.ScrollVie
 export function ScreenScrollView({ children }: PropsWithChildren): ReactNode {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   return (
-    <Animated.ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      // The keyboard covers the end of the content without resizing the window.
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    >
       <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
     </Animated.ScrollView>
   );
