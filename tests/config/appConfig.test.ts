@@ -19,6 +19,7 @@ function introspectConfig(appVariant: string) {
     removedPermissions: listPermissions('remove'),
     application: manifest.application[0].$,
     gradleProperties: android.gradleProperties,
+    androidStrings: android.strings.resources.string,
     infoPlist: ios.infoPlist,
   };
 }
@@ -62,6 +63,14 @@ describe('a release build', () => {
     expect(Object.fromEntries(usageEntries)).toEqual({
       NSCameraUsageDescription: expect.stringContaining('resume photo'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('resume photo'),
+    });
+  });
+
+  it('keeps the layout left to right in every locale', () => {
+    expect(config.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+    expect(config.androidStrings).toContainEqual({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
     });
   });
 
