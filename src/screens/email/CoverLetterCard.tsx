@@ -3,11 +3,15 @@ import { useWatch } from 'react-hook-form';
 import { SegmentedControl, type SegmentOption } from '../../components/controls/SegmentedControl';
 import { FormCard } from '../../components/forms/FormCard';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { isCompanyRequired, NEW_TEXT_ID, selectLetter, type EmailFormValues } from '../../domain/coverLetter/emailForm';
-import { getAddressedLetterBody } from '../../domain/coverLetter/resolveEmail';
+import {
+  findSelectedLetter,
+  isCompanyRequired,
+  NEW_TEXT_ID,
+  selectLetter,
+  type EmailFormValues,
+} from '../../domain/coverLetter/emailForm';
 import { MAX_LENGTH } from '../../domain/limits';
 import { useCoverLetters } from '../../hooks/useCoverLetters';
-import { useCurrentResume } from '../../hooks/useCurrentResume';
 import { ADDRESSEE_FIELD_PROPS, COMPANY_FIELD_PROPS } from '../letters/letterFieldProps';
 import type { EmailForm } from './EmailForm';
 import { LetterAttachment } from './LetterAttachment';
@@ -20,16 +24,20 @@ const FORMAT_OPTIONS: SegmentOption<EmailFormValues['letterFormat']>[] = [
 ];
 
 export function CoverLetterCard({ form }: { form: EmailForm }): ReactNode {
-  const resume = useCurrentResume();
   const coverLetters = useCoverLetters();
-  // `useWatch` types every field as optional.
-  const values = { ...form.getValues(), ...useWatch({ control: form.control }) };
-  const letterBody = getAddressedLetterBody(values, resume, coverLetters);
-  const hasLetter = letterBody !== null;
-  const needsCompany = isCompanyRequired(values, coverLetters);
+  // Only what decides which fields are shown is watched, so that a keystroke does not re-render the other fields.
+  const { letterId, letterFormat, hasLetter, needsCompany } = useWatch({
+    control: form.control,
+    compute: (values) => ({
+      letterId: values.letterId,
+      letterFormat: values.letterFormat,
+      hasLetter: findSelectedLetter(values, coverLetters) !== undefined,
+      needsCompany: isCompanyRequired(values, coverLetters),
+    }),
+  });
 
-  function handleLetterChange(letterId: string): void {
-    const nextValues = selectLetter(values, letterId, coverLetters);
+  function handleLetterChange(nextLetterId: string): void {
+    const nextValues = selectLetter(form.getValues(), nextLetterId, coverLetters);
     for (const fieldName of ['letterId', 'addressee', 'company'] as const) {
       form.setValue(fieldName, nextValues[fieldName], { shouldDirty: true });
     }
@@ -38,8 +46,8 @@ export function CoverLetterCard({ form }: { form: EmailForm }): ReactNode {
 
   return (
     <FormCard title="Cover letter">
-      <LetterSelector coverLetters={coverLetters} letterId={values.letterId} onChange={handleLetterChange} />
-      {values.letterId === NEW_TEXT_ID && (
+      <LetterSelector coverLetters={coverLetters} letterId={letterId} onChange={handleLetterChange} />
+      {letterId === NEW_TEXT_ID && (
         <FormTextField
           multiline
           isRequired
@@ -64,17 +72,12 @@ export function CoverLetterCard({ form }: { form: EmailForm }): ReactNode {
         <SegmentedControl
           label="Send the letter"
           options={FORMAT_OPTIONS}
-          value={values.letterFormat}
-          onChange={(letterFormat) => form.setValue('letterFormat', letterFormat, { shouldDirty: true })}
+          value={letterFormat}
+          onChange={(format) => form.setValue('letterFormat', format, { shouldDirty: true })}
         />
       )}
-      {hasLetter && values.letterFormat === 'pdf' && <LetterAttachment form={form} />}
-      {letterBody ? (
-        <LetterExcerpt
-          body={letterBody}
-          values={{ company: values.company.trim(), fullName: resume.personal.fullName }}
-        />
-      ) : null}
+      {hasLetter && letterFormat === 'pdf' && <LetterAttachment form={form} />}
+      <LetterExcerpt form={form} />
     </FormCard>
   );
 }
