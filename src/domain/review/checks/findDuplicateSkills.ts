@@ -4,7 +4,7 @@ import type { Resume } from '../../resume/resumeSchema';
 import type { Finding } from '../finding';
 
 function getComparableName({ name }: Skill): string {
-  return name.toLowerCase().replace(/[\s-]/g, '');
+  return name.toLowerCase().replace(/[\s-]|\.(?!\d)/g, '');
 }
 
 export function findDuplicateSkills({ skills }: Resume): Finding[] {

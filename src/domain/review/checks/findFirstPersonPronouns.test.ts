@@ -17,6 +17,8 @@ it.each([
 it.each([
   'Ran a Phase I trial.',
   'Ran a phase I trial.',
+  'Promoted from Analyst I within a year.',
+  'Taught World War I history.',
   'I/O latency fell.',
   'Opened US stores.',
   'Redesigned the My Account page.',

@@ -2,9 +2,9 @@ import type { Resume } from '../../resume/resumeSchema';
 import type { Finding } from '../finding';
 import { listBullets } from './jobBullets';
 
-// Excludes the numeral in "Phase I trial" and the letter in "I/O".
+// Excludes the numeral in "phase I trial" and "as Analyst I within a year", and the letter in "I/O".
 const SUBJECT_PATTERN =
-  /(?:^| )(?<!\b(?:[Pp]hase|[Ll]evel|[Tt]ype|[Tt]ier|[Ss]tage|[Cc]lass|[Pp]art|Title|Division|Algebra|Calculus) )(I)(?=['’]| (?!and |or |to |in |for )[a-z])/;
+  /(?:^| )(?<!(?: [A-Z]\w+|\b(?:[Pp]hase|[Ll]evel|[Tt]ype|[Tt]ier|[Ss]tage|[Cc]lass|[Pp]art|[Gg]rade|Title|Division)) )(I)(?=['’]| (?!and |or |to |in |for )[a-z])/;
 // A capitalized pronoun counts only where a sentence starts, which excludes names such as "the My Account page".
 const SENTENCE_START_PATTERN = /(?:^\W*|[.!?] )(My|We|Our)(?=['’ ])/;
 const LOWERCASE_PATTERN = /(?:^| )(my|me|myself|we|our)(?=$|['’ ,;!]|\.(?!\w))/;

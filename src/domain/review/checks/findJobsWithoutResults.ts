@@ -7,9 +7,9 @@ import { getBulletTarget, getJobName, listBullets } from './jobBullets';
 const NON_QUANTITY_PATTERN =
   /\b(?:(?:in|since|until|during|the) (?:19|20)\d\d|(?:ISO|Office|Microsoft|Windows) \d+)\b/gi;
 // The word boundary excludes digits inside a name, as in "B2B" and "S3".
-const NUMBER_PATTERN = /\b\d/;
+const NUMBER_PATTERN = /\b(?:Rs|USD|EUR|GBP|INR|x)?\d/;
 const NUMBER_WORD_PATTERN =
-  /\b(?:zero|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|(?:dozen|hundred|thousand|million|billion)s?|half|a third|twice|(?:halv|doubl|tripl)(?:ed|ing))\b/i;
+  /\b(?:zero|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|(?:dozen|hundred|thousand|million|billion)s?|(?:ranked|placed|finished) (?:first|second|third|top)|half|a third|twice|(?:halv|doubl|tripl)(?:ed|ing))\b/i;
 
 function hasQuantity(job: Experience): boolean {
   const text = [job.summary, ...job.details].join('\n').replace(NON_QUANTITY_PATTERN, '');

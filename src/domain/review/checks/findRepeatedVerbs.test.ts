@@ -23,3 +23,13 @@ it('counts across jobs', () => {
 it('ignores bullets that start with a number', () => {
   expect(findInBullets('10 hires.', '10 audits.', '10 events.')).toEqual([]);
 });
+
+it('does not call an article a verb', () => {
+  expect(findInBullets('The team grew.', 'The app won.', 'The audit passed.')).toEqual([]);
+});
+
+it('passes a verb that starts a fifth of many bullets', () => {
+  const otherBullets = Array.from({ length: 12 }, (_value, index) => `${index} hires.`);
+
+  expect(findInBullets('Led sales.', 'Led hiring.', 'Led audits.', ...otherBullets)).toEqual([]);
+});

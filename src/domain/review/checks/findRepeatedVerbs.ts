@@ -1,22 +1,26 @@
-import { capitalize, uniq } from 'es-toolkit';
+import { capitalize, difference, uniq } from 'es-toolkit';
 import type { Resume } from '../../resume/resumeSchema';
 import type { Finding } from '../finding';
 import { type Bullet, listBullets } from './jobBullets';
 
-const MAX_USE_COUNT = 2;
+const MIN_ALLOWED_USE_COUNT = 2;
+const MAX_BULLET_SHARE = 0.2;
+// These are not verbs, and most have a finding of their own.
+const NON_VERBS = ['', 'The', 'An', 'As', 'In', 'My', 'Our', 'We', 'Responsible'];
 
 function getFirstWord({ text }: Bullet): string {
   return capitalize(/^\W*([a-z][a-z-]+)\b/i.exec(text)?.[1] ?? '');
 }
 
-/** Reports each word that starts more than `MAX_USE_COUNT` bullets once, at its first excess use. */
+/** Reports each overused opening verb once, at its first excess use. */
 export function findRepeatedVerbs({ experience }: Resume): Finding[] {
   const bullets = experience.flatMap(listBullets).map((bullet) => ({ ...bullet, verb: getFirstWord(bullet) }));
-  const verbs = uniq(bullets.map(({ verb }) => verb)).filter(Boolean);
+  const verbs = difference(uniq(bullets.map(({ verb }) => verb)), NON_VERBS);
+  const allowedUseCount = Math.max(MIN_ALLOWED_USE_COUNT, Math.floor(bullets.length * MAX_BULLET_SHARE));
 
   return verbs.flatMap((verb) => {
     const uses = bullets.filter((bullet) => bullet.verb === verb);
-    const excessUse = uses[MAX_USE_COUNT];
+    const excessUse = uses[allowedUseCount];
     if (!excessUse) return [];
     return {
       title: 'Vary your verbs',

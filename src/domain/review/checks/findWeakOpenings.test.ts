@@ -20,9 +20,12 @@ it.each(['worked on billing', 'Duties included filing', 'I was involved in audit
   },
 );
 
-it.each(['Led the team responsible for billing.', 'Helped 40 families find homes.', 'Worked online with pupils.'])(
-  'passes %j',
-  (text) => {
-    expect(findInBullets(text)).toEqual([]);
-  },
-);
+it.each([
+  'Led the team responsible for billing.',
+  'Helped 40 families find homes.',
+  'Worked online with pupils.',
+  'Worked on-site at four plants.',
+  'Assisted in 200 operations.',
+])('passes %j', (text) => {
+  expect(findInBullets(text)).toEqual([]);
+});
