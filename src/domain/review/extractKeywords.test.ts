@@ -28,7 +28,24 @@ describe('what is a keyword', () => {
     ]);
   });
 
+  it('names a skill whose verb and object are apart', () => {
+    expect(extractKeywords('You will manage your own projects.')).toEqual(['Project management']);
+  });
+
   it.each([
+    ['You handle accounts payable and receivable.', ['Accounts payable', 'Accounts receivable']],
+    ['You write unit and integration tests.', ['Integration tests', 'Unit tests']],
+  ])('restores the word that two skills share in %j', (adText, expectedKeywords) => {
+    expect(extractSorted(adText)).toEqual(expectedKeywords);
+  });
+
+  it('drops a field that another keyword narrows', () => {
+    expect(extractKeywords('You love sales and know inside sales.')).toEqual(['Inside sales']);
+  });
+
+  it.each([
+    ['a law', 'You follow the Fair Housing Act.', 'Fair Housing Act'],
+    ['the tool that holds records', 'You log repairs in Fullbay.', 'Fullbay'],
     ['an acronym', 'You hold NIHSS.', 'NIHSS'],
     ['a standard with its number', 'You follow NFPA 70E.', 'NFPA 70E'],
     ['a product name', 'Experience with Cornerstone.', 'Cornerstone'],
@@ -62,6 +79,12 @@ describe('what is not a keyword', () => {
     ['words that look like abbreviations', 'You know SQL and work 12 hr shifts, paid bi-weekly.'],
     ['the employer', 'Summit Payroll is hiring. At Summit Payroll you will write SQL.'],
     ['an employer that is also a tool', 'Shopify is looking for an analyst who knows SQL.'],
+    ['a brand of the employer', 'Our brands are ZTV and NewsNow. You will write SQL for ZTV.'],
+    ['a name that no sentence asks for', 'QRX opened last spring. You know SQL.'],
+    ['a location inside a requirement', 'You must know SQL, and live near McLean.'],
+    ['a department', 'You will work with Procurement and the payroll team on SQL.'],
+    ['a task that the job is without', 'You write SQL, and there is no cold calling.'],
+    ['everyday words that spell a product', 'You write SQL and follow group policies.'],
     ['addresses', 'You know SQL. See https://example.com/python or write to java@example.com.'],
   ])('leaves out %s', (_kind, adText) => {
     expect(extractKeywords(adText)).toEqual(['SQL']);
@@ -91,6 +114,10 @@ describe('ads as people paste them', () => {
 
   it.each(['•', '➤', '✅', '🔹', '\uf0b7'])('separates items at the bullet %j', (bullet) => {
     expect(extractSorted(`Skills: ${bullet} Payroll ${bullet} Budgeting`)).toEqual(['Budgeting', 'Payroll']);
+  });
+
+  it('separates lines that were joined without a space', () => {
+    expect(extractSorted('You know payrollBudgeting is essential')).toEqual(['Budgeting', 'Payroll']);
   });
 
   it.each([

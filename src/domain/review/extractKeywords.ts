@@ -3,6 +3,7 @@ import { detectLanguage } from './keywords/detectLanguage';
 import { findCandidates } from './keywords/findCandidates';
 import { findEmployerNames } from './keywords/findEmployerNames';
 import { rankKeywords } from './keywords/rankKeywords';
+import { removeBrandNames } from './keywords/removeBrandNames';
 import { splitSentences } from './keywords/splitSentences';
 
 /** In an ad or sentence written in capitals, a capital does not mark a name or an acronym. */
@@ -18,10 +19,13 @@ export function extractKeywords(jobDescriptionText: string): string[] {
     (name) => new RegExp(`\\b${escapeRegExp(name)}\\b`, 'g'),
   );
 
-  const mentions = splitSentences(jobDescriptionText).flatMap(({ text: rawText, section }) => {
-    const maskedText = employerPatterns.reduce((text, pattern) => text.replace(pattern, '…'), rawText);
-    const text = isUpperCaseAd || isUpperCaseProse(maskedText) ? maskedText.toLowerCase() : maskedText;
-    return findCandidates({ text, section }, language).map((candidate) => ({ ...candidate, section }));
-  });
-  return rankKeywords(mentions);
+  const sentences = splitSentences(jobDescriptionText);
+  const mentions = sentences
+    .filter(({ section }) => section !== 'benefits')
+    .flatMap(({ text: rawText, section }) => {
+      const maskedText = employerPatterns.reduce((text, pattern) => text.replace(pattern, '…'), rawText);
+      const text = isUpperCaseAd || isUpperCaseProse(maskedText) ? maskedText.toLowerCase() : maskedText;
+      return findCandidates({ text, section }, language).map((candidate) => ({ ...candidate, section }));
+    });
+  return rankKeywords(language.isEnglish ? removeBrandNames(mentions, sentences) : mentions);
 }

@@ -1,8 +1,9 @@
-import { compact, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import type { Resume } from '../resume/resumeSchema';
 import { isAmbiguousName, isUsedAsName } from './keywords/ambiguousNames';
 import { getStemKey } from './keywords/getStemKey';
-import { getTerm, getVerbPhrase } from './keywords/termIndex';
+import { listImpliedPhrases } from './keywords/listImpliedPhrases';
+import { getTerm } from './keywords/termIndex';
 import { tokenize } from './keywords/tokenize';
 import { listPrintedTexts } from './listPrintedTexts';
 import { NARROWER_TERMS } from './vocabulary/narrowerTerms';
@@ -14,15 +15,14 @@ export interface KeywordMatch {
 
 function listAcceptedSpellings(keyword: string): string[] {
   const synonyms = getTerm(keyword)?.synonyms ?? [keyword];
-  return compact(
-    synonyms.flatMap((synonym) => [synonym, getVerbPhrase(synonym), ...(NARROWER_TERMS.get(synonym) ?? [])]),
-  );
+  return synonyms.flatMap((synonym) => [synonym, ...(NARROWER_TERMS.get(synonym) ?? [])]);
 }
 
 /** Splits `keywords` by whether the printed content of `resume` has them, in any inflection or known synonym. */
 export function matchKeywords(keywords: string[], resume: Resume): KeywordMatch {
   const tokenLists = listPrintedTexts(resume).map(tokenize);
-  const resumeKey = tokenLists.map(getStemKey).join('|');
+  const impliedTokenLists = tokenLists.flatMap(listImpliedPhrases).map(({ words }) => tokenize(words.join(' ')));
+  const resumeKey = [...tokenLists, ...impliedTokenLists].map(getStemKey).join('|');
   const nameTokens = tokenLists.flatMap((tokens) => tokens.filter((_token, index) => isUsedAsName(tokens, index)));
 
   const isPrinted = (spelling: string): boolean =>

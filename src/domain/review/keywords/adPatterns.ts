@@ -13,9 +13,10 @@ export const HEADINGS: [section: AdSection, pattern: string][] = [
     'requirements',
     joinAlternatives(`
       (?:(?:minimum|basic|preferred|required|desired|essential|key|job|technical|additional) )?${REQUIREMENT_NOUN},
-      about you, who you are,
+      about you, who you are, the (?:person|candidate), candidate profile, (?:licen[sc]\\w+|certifications?)(?: (?:and|&) \\w+)?,
+      (?:required |preferred )?(?:education|experience|knowledge)(?:(?:,\\s| and | & |/)\\w+){0,2}, you should have,
       what you(?:'ll| will)? (?:need|bring|have), (?:what|who) we(?:'re| are) looking for, you(?:'ll| will)? (?:have|bring|need),
-      (?:must|nice|good)[ -](?:to[ -])?haves?, essential, desirable, preferred, required, experience, education, bonus points,
+      (?:must|nice|good)[ -](?:to[ -])?haves?, essential, desirable, preferred, required, bonus points,
       person specification, (?:the )?ideal candidate, your (?:profile|background|toolkit|skills|experience), what it takes,
       you (?:might|may) be a [\\w ]{3,30}, (?:our )?tech stack,
       (?:ihr|dein|votre) profil, anforderungen, profil recherché, compétences, requisitos, perfil, qualificações
@@ -24,9 +25,9 @@ export const HEADINGS: [section: AdSection, pattern: string][] = [
   [
     'duties',
     joinAlternatives(`
-      (?:(?:key|main|your|job|essential|primary) )?(?:responsibilities|duties|tasks|functions)(?: (?:and|&) \\w+)?,
+      (?:(?:key|main|your|job|essential|primary) )?(?:responsibilities|duties|tasks|functions)(?: (?:and|&) \\w+)?(?: of the \\w+| include)?,
       (?:about )?(?:the|this|your) (?:role|job|position|opportunity), what you(?:'ll| will) (?:do|be doing),
-      (?:job|position|role) (?:description|summary|overview|purpose), day[ -]to[ -]day, your impact,
+      (?:job|position|role) (?:description|summary|overview|purpose), summary, day[ -]to[ -]day, your impact,
       in (?:this|your) role\\W+you will,
       (?:ihre |deine )?aufgaben, (?:vos )?missions, funciones, responsabilidades, atividades
     `),
@@ -55,7 +56,7 @@ export const HEADINGS: [section: AdSection, pattern: string][] = [
 /** Phrases that mark a sentence about pay, benefits, legal notices or applying, wherever it stands. */
 export const BOILERPLATE_PATTERN = new RegExp(
   `\\b${joinAlternatives(`
-    ^(?:location|schedule|hours|shift|pay|job type|employment type|reports to|department|contact|closing date|ref\\w*) ?:,
+    ^(?:location|schedule|hours|shift|pay|job type|employment type|reports to|department|contact|closing date|industry|company\\s?\\w*|organization|ref\\w*) ?:,
     we (?:also )?(?:offer|provide), in return, on offer, you(?:'ll| will) (?:get|receive|enjoy), perks, salary,
     benefits (?:include|package), (?:full|great|excellent|comprehensive) benefits, competitive (?:pay|compensation|rate|wage),
     pay (?:range|rate), total compensation, \\d/(?:hour|hr|month|year), (?:per|an) (?:hour|annum)\\b, 40[13] ?\\(?[kb], (?:health|medical|dental|vision|life) (?:insurance|cover|assurance|benefits),
@@ -69,6 +70,9 @@ export const BOILERPLATE_PATTERN = new RegExp(
     reasonable (?:accommodation|adjustment), (?:encourage|welcome)s? applica, committed to (?:diversity|equality|creating|building),
     background check, drug.(?:free|screen|test), e-verify, (?:authorized|eligible|right) to work, visa sponsorship,
     privacy (?:policy|notice), apply (?:now|today|online|at|by|via|with)\\b, ^to apply, (?:send|submit|email) (?:us )?(?:your|a) (?:cv|resume|application),
+    please (?:contact|call|send|email|apply|note|visit|click), (?:more|further) (?:information|details), employment (?:agency|business),
+    recruitment (?:agency|consultan), (?:full|free) training, training (?:is |will be )?(?:provided|given),
+    career (?:progression|development|growth), (?:crb|dbs|criminal record) (?:check|disclosure), originally posted, hiring range,
     wir bieten, urlaub, vergütung, bewerbung, nous offrons, rémunération, mutuelle, ofrecemos, oferecemos, sal[aá]rio
   `)}`,
   'i',
@@ -96,3 +100,9 @@ export const LIST_INTRODUCTION_PATTERN = new RegExp(
 /** Matches a sentence that describes the job or the candidate. */
 export const ROLE_STATEMENT_PATTERN =
   /\b(?:you(?:'ll| will| must| should)|must|require[sd]?|looking for|seeking|responsible for|candidate|this role|we (?:use|need|work with)|stack|hiring)\b/i;
+
+/** Matches a sentence that states a requirement without naming its skills after a phrase such as "knowledge of". */
+export const REQUIREMENT_PATTERN =
+  /\b(?:required|essential|preferred|desirable|ideally|must|nice to have|an? (?:\w+ )?(?:plus|advantage)|years'? (?:of|in|experience)|(?:you|candidates?)(?:'ll| will| should)? (?:have|hold|know|need|bring))\b/i;
+
+export const DUTY_PATTERN = /^you\b|\b(?:you(?:'ll|'d| will)|responsible for|duties|involves?|includes?|we use)\b/i;

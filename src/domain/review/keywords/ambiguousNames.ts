@@ -3,7 +3,7 @@ import { parseWordList, type Token } from './tokenize';
 // Names of tools and methods that are also everyday words or single letters.
 const AMBIGUOUS_NAMES = new Set(
   `c r go dart epic excel flask gong helm jest lean notion outlook puppet react rest ruby rust sage sketch slack spark
-  stem swift tally unity word workday zoom`.split(/\s+/),
+  stem swift tally unity word workday zoom celery concur cucumber idea intercom nate rag send sentry soap`.split(/\s+/),
 );
 const WORDS_BEFORE_ITEM = new Set(
   parseWordList('and or in of with using including advanced basic intermediate strong'),

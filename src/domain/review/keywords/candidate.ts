@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import type { TermKind } from './termIndex';
 import type { Token } from './tokenize';
 
 /** The tokens of a sentence from `startIndex` up to, but not including, `endIndex`. */
@@ -8,7 +9,7 @@ export interface Span {
 }
 
 /** Why a span may be a keyword. */
-export type Evidence = 'knownTerm' | 'broadTerm' | 'name' | 'skillPhrase' | 'likelyPhrase' | 'shortWord';
+export type Evidence = TermKind | 'name' | 'skillPhrase' | 'likelyPhrase' | 'listedWord';
 
 export interface Candidate extends Span {
   text: string;

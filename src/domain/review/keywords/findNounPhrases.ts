@@ -5,6 +5,8 @@ import type { AdToken } from './classifyTokens';
 const NOUN_CONNECTOR_PATTERN = /^(?:de|des|du|del|al|ao)$/;
 // Ends a phrase although its verb is generic, as in "health promotion".
 const ACTIVITY_NOUN_PATTERN = /^(?!(?:ac|applica|compensa|condi|func|informa|loca|organiza|posi|solu)tion$).+tion$/;
+// A plural or a verb does not modify the next word, so "the district prohibits discrimination" has no phrase.
+const INFLECTED_WORD_PATTERN = /^(?!sales$|materials$)[a-z]{3,}[^aciosu']s$/;
 
 function isAttached(token: AdToken | undefined): token is AdToken {
   return token?.separator === ' ' || token?.separator === '-';
@@ -12,7 +14,7 @@ function isAttached(token: AdToken | undefined): token is AdToken {
 
 function continuesNounPhrase(tokens: AdToken[], index: number): boolean {
   const [token, nextToken] = [tokens[index], tokens[index + 1]];
-  if (!isAttached(token)) return false;
+  if (!isAttached(token) || INFLECTED_WORD_PATTERN.test(tokens[index - 1]?.text ?? '')) return false;
   const isConnector = NOUN_CONNECTOR_PATTERN.test(token.text) && isAttached(nextToken) && nextToken.isSpecific;
   return token.isSpecific || token.isSkillNoun || ACTIVITY_NOUN_PATTERN.test(token.word) || isConnector;
 }
@@ -25,7 +27,9 @@ export function findNounPhrases(tokens: AdToken[]): Span[] {
     let endIndex = startIndex + 1;
     if (tokens[startIndex]?.isSpecific) {
       while (continuesNounPhrase(tokens, endIndex)) endIndex++;
-      spans.push({ startIndex, endIndex });
+      // The first of three words is a verb in "booking vehicle maintenance".
+      const startsWithGerund = endIndex - startIndex > 2 && tokens[startIndex]?.word.endsWith('ing');
+      spans.push({ startIndex: startsWithGerund ? startIndex + 1 : startIndex, endIndex });
     }
     startIndex = endIndex;
   }

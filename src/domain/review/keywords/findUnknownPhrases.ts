@@ -11,8 +11,10 @@ interface PhraseContext {
 }
 
 const MAX_PHRASE_WORD_COUNT = 3;
-const MAX_EVERYDAY_WORD_LENGTH = 7;
-const ACTIVITY_SUFFIX_PATTERN = /(?:ing|tion)$/;
+const MIN_PHRASE_LENGTH = 4;
+const ADJECTIVE_SUFFIX_PATTERN = /(?:[^v]al|ic|ive|ous|ed|ary|ory|ant)$/;
+// What is recorded "in" or "on" a name is recorded in a tool, and not in a place.
+const RECORDING_WORD_PATTERN = /^(?:record|log(?:g|$)|enter(?:ing)?$|document|chart|track|updat|writ|payroll|report$)/;
 const TOOL_PREPOSITIONS = new Set(['with', 'via', 'through']);
 const WORDS_BEFORE_VERB = new Set(['to', 'will', 'that', 'who', 'can', 'must']);
 const WORDS_AFTER_SKILL = new Set(['experience', 'skill', 'knowledge', 'expertise', 'required', 'preferred']);
@@ -21,30 +23,33 @@ function endsInSkillNoun(tokens: AdToken[], { startIndex, endIndex }: Span): boo
   return endIndex - startIndex > 1 && tokens[endIndex - 1]?.isSkillNoun === true;
 }
 
-/** True for "monitoring with Crashlytics", and false for "work with Finance". */
+/** True for "monitoring with Crashlytics" and "log jobs in Maximo", and false for "based in Macon". */
 function followsToolPreposition(tokens: AdToken[], { startIndex }: Span): boolean {
   const [noun, preposition] = [tokens[startIndex - 2], tokens[startIndex - 1]];
   if (!noun || !preposition) return false;
+  if (preposition.word === 'in' || preposition.word === 'on') {
+    return tokens.slice(0, startIndex).some(({ word }) => RECORDING_WORD_PATTERN.test(word));
+  }
   return TOOL_PREPOSITIONS.has(preposition.word) && (noun.isSpecific || noun.isSkillNoun);
 }
 
 function getEvidence(tokens: AdToken[], span: Span, { isListed, hasKnownTerm }: PhraseContext): Evidence | null {
   const words = tokens.slice(span.startIndex, span.endIndex).filter(({ isStopWord }) => !isStopWord);
   const isSingleWord = words.length === 1;
-  if (words.length > MAX_PHRASE_WORD_COUNT || (isSingleWord && hasKnownTerm)) return null;
+  if (words.length > MAX_PHRASE_WORD_COUNT || (isSingleWord && (hasKnownTerm || words[0]?.isSkillNoun))) return null;
   if (endsInSkillNoun(tokens, span)) return 'skillPhrase';
+  const text = getSpanText(tokens, span);
+  if (text.length < MIN_PHRASE_LENGTH || ADJECTIVE_SUFFIX_PATTERN.test(text)) return null;
 
   const nextToken = tokens[span.endIndex];
   const nextWord = nextToken?.separator === ' ' && !nextToken.isStopWord ? nextToken.word : '';
   if (!isSingleWord && WORDS_AFTER_SKILL.has(nextWord)) return 'likelyPhrase';
-  const isName = span.startIndex > 0 && words.every(({ text }) => /^[A-ZÄÖÜ]/.test(text));
+  const isName = span.startIndex > 0 && words.every((token) => /^[A-ZÄÖÜ]/.test(token.text));
   if (isName) return isListed || followsToolPreposition(tokens, span) ? 'name' : null;
-  const namesActivity = !isSingleWord && ACTIVITY_SUFFIX_PATTERN.test(getSpanText(tokens, span));
-  if (!isListed && !namesActivity) return null;
+  if (!isListed) return null;
   // The phrase only modifies a generic noun, as in "industrial settings".
   if (nextWord && !WORDS_AFTER_SKILL.has(nextWord)) return null;
-  if (hasKnownTerm) return 'skillPhrase';
-  return getSpanText(tokens, span).length <= MAX_EVERYDAY_WORD_LENGTH ? 'shortWord' : 'likelyPhrase';
+  return isSingleWord ? 'listedWord' : 'likelyPhrase';
 }
 
 /** Whether the sentence is an item under a heading and has nothing but noun phrases: "Suturing and splinting". */
@@ -57,6 +62,7 @@ function isBareList(tokens: AdToken[], spans: Span[], { text, section }: Sentenc
 function startsWithVerb(tokens: AdToken[], { startIndex, endIndex }: Span, { section }: Sentence): boolean {
   const previousToken = tokens[startIndex - 1];
   if (previousToken) return WORDS_BEFORE_VERB.has(previousToken.word);
+  if (endsInSkillNoun(tokens, { startIndex, endIndex })) return false;
   const nextWord = tokens[endIndex]?.word ?? '';
   return section !== 'requirements' && nextWord !== 'is' && !WORDS_AFTER_SKILL.has(nextWord);
 }

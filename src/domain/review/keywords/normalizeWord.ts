@@ -5,7 +5,7 @@ type Replacement = [pattern: RegExp, replacement: string];
 const SINGULAR_REPLACEMENTS: Replacement[] = [
   [/(..)ies$/, '$1y'],
   [/(ss|sh|tch|x)es$/, '$1'],
-  [/(..[^s])s$/, '$1'],
+  [/(..[^s])(?<!ic)s$/, '$1'],
 ];
 
 const US_SPELLING_REPLACEMENTS: Replacement[] = [
@@ -19,13 +19,20 @@ const US_SPELLING_REPLACEMENTS: Replacement[] = [
   [/^programme$/, 'program'],
 ];
 
+// One test spares most words every replacement, which shortens the indexing of the vocabulary.
+const BRITISH_SPELLING_PATTERN = new RegExp(US_SPELLING_REPLACEMENTS.map(([pattern]) => pattern.source).join('|'));
+
+function applyReplacements(word: string, replacements: Replacement[]): string {
+  return replacements.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), word);
+}
+
 /**
  * Returns a comparison key that ignores case, accents, inner dots, the possessive, the plural and British spelling.
  * The key need not be a real word: "analysis" gives "analysi".
  */
-export const normalizeWord = memoize((text: string): string =>
-  [...SINGULAR_REPLACEMENTS, ...US_SPELLING_REPLACEMENTS].reduce(
-    (word, [pattern, replacement]) => word.replace(pattern, replacement),
-    deburr(text.toLowerCase()).replace(/['’]s$|['’]|\b\./g, ''),
-  ),
-);
+export const normalizeWord = memoize((text: string): string => {
+  let word = text.toLowerCase();
+  if (/\W/.test(word)) word = deburr(word).replace(/['’]s$|['’]|\b\./g, '');
+  if (word.endsWith('s')) word = applyReplacements(word, SINGULAR_REPLACEMENTS);
+  return BRITISH_SPELLING_PATTERN.test(word) ? applyReplacements(word, US_SPELLING_REPLACEMENTS) : word;
+});

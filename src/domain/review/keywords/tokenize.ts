@@ -6,7 +6,7 @@ export interface Token {
   word: string;
   /** The characters between the previous token and this one. */
   separator: string;
-  /** Whether a phrase can continue into this token: only a space, hyphen or slash precedes it. */
+  /** Whether a phrase can continue into this token: only a space, hyphen, slash or plural possessive precedes it. */
   continuesPhrase: boolean;
 }
 
@@ -26,7 +26,7 @@ const TOKEN_PATTERN = new RegExp(
   ].join('|'),
   'gi',
 );
-const PHRASE_SEPARATOR_PATTERN = /^(?:[^\S\n]+|[-‐‑]| ?\/ ?)$/;
+const PHRASE_SEPARATOR_PATTERN = /^(?:['’]?[^\S\n]+|[-‐‑]| ?\/ ?)$/;
 
 /** Splits `text` into words. "C++", "C#", ".NET", "Node.js", "P&L" and "Ph.D" are one token each. */
 export function tokenize(text: string): Token[] {

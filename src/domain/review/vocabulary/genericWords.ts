@@ -4,10 +4,12 @@ above across against along alongside always among around below beyond does down 
 including its just least less may near need no not off once one onto own per plus shall so three throughout toward two
 four five six ten until upon us using via when whether why will within without yet you'll you're you've you'd we're we'll
 we've we'd it's don't
+already although anyone anywhere cannot everyone everything however itself otherwise perhaps something soon themselves
+therefore thus together towards whilst whose yourself regarding depending
 `;
 
-/** Words of any job ad. They and their inflections never form a keyword, except inside a vocabulary term. */
-export const GENERIC_WORDS = `
+/** Verbs of any job ad. They and their inflections never form a keyword, except inside a vocabulary term. */
+export const GENERIC_VERBS = `
 accept achieve act adapt add address adhere administer advise align analyze answer apply approve arrange assess assign
 assist attend become begin believe bring build carry champion check choose close collaborate collect combine commit
 communicate complete comply conduct consider contribute coordinate cover create deal define deliver demonstrate deploy
@@ -23,8 +25,13 @@ stand start stay strengthen submit succeed suit supervise support teach test thi
 treat try turn understand undertake update use utilize verify visit walk want welcome win work write built led held
 accelerate advocate anticipate automate bend calibrate coach compile connect convert craft cultivate emphasize empower
 evolve explore forecast initiate iterate make mentor navigate negotiate nurture post pull push refine streamline take
-transform troubleshoot access adjust assemble reconcile
+transform troubleshoot access adjust assemble reconcile agree aim allow appoint appreciate arise articulate assume assure
+attract chase click come contact continue discover discuss earn hear highlight hit interact introduce invite let
+pursue recruit refer reflect rely remain retain satisfy select specify strive talk vary wish
+`;
 
+/** The other words of any job ad: adjectives, nouns, job titles, dates, abbreviations and places. */
+export const GENERIC_WORDS = `
 able accurate active additional advanced ambitious annual applicable appropriate available basic best better big broad
 busy capable clean clear comfortable commercial common competent competitive complex comprehensive confident consistent
 continuous core creative critical cross current daily dedicated deep demonstrable desirable detailed different
@@ -40,7 +47,11 @@ responsible right robust routine safe scalable self senior several short similar
 special specific standard strategic strict strong successful suitable technical temporary thorough timely top typical
 unique unrestricted valid various verbal weekly wide wider willing written accredited federal hybrid onsite
 non multi ad hoc adequate corporate entry exploratory managerial meaningful natural seamless
-significant superior
+significant superior actual aggressive amazing attractive autonomous aware beneficial bespoke bright brilliant calm
+continual correct crucial driven fantastic final fundamental generous given highest honest huge hungry impressive
+inclusive insufficient intermediate known largest limited logical medium minded minimal numerous original perfect
+pragmatic profound prominent renowned resilient rich sharp single sized smart substantial superb sure talented tight
+traditional true trusted urgent vibrant vital whole worldwide young experienced light literate
 
 ability accordance accuracy activity advantage agency applicant application approach area aspect asset attitude background
 base basis benefit bonus business candidate career challenge client colleague community company concept condition culture
@@ -55,7 +66,12 @@ sense service setting shift site skill software solution someone stack staff sta
 success suite summary system task team technique technology term thing time title today tool type unit user value variety
 volume week weekend willingness workplace world year evening ethic player starter lb pound email teammate
 workflow tooling component capability feature finding function instruction metric operation peer rule trend
-action charge committee compensation form measure need rate reward toolset organization
+action charge committee compensation form measure need rate reward toolset organization acumen ambition amount aptitude atmosphere
+autonomy award awareness chance choice circumstance commission context country course criteria date deliverable
+difficulty division element emphasis enthusiasm factor feedback history holiday incentive input interview journey list
+name note opinion option overview passion pay period personnel perspective phase pride prospect reason reference
+reputation respect section session situation strength style topic vacancy view wage way website yes million billion
+charitable lunch snack voucher wellbeing
 
 accountant administrator advisor agent analyst apprentice architect assistant associate chef clerk consultant contractor
 coordinator designer developer director doctor driver electrician engineer executive founder graduate head intern leader
@@ -64,7 +80,7 @@ specialist supervisor teacher technician therapist trainee vendor worker child c
 
 Monday Tuesday Wednesday Thursday Friday Saturday Sunday January February March April June July August September October
 November December ASAP CEO CFO COO CTO CIO SVP CV DOE EEO EOE FTE OTE PTO PRN TBD USD GBP EUR INR LPA CTC EST PST CST GMT
-CET DBS LLC LLP Inc Ltd GmbH FTSE NYSE NASDAQ LinkedIn
+CET DBS LLC LLP Inc Ltd GmbH FTSE NYSE NASDAQ LinkedIn WhatsApp CRB PVG PQE FTC CPD SME PDF URL PIN NHS FAQ
 
 UK USA EU UAE EMEA APAC LATAM DACH ANZ NYC America American Europe European Asia Africa Australia Canada England Scotland
 Wales Ireland India Germany France Spain Singapore United Kingdom north south east west northeast northwest southeast

@@ -8,5 +8,6 @@ instruction integration intervention investigation law legislation license maint
 migration mitigation modeling monitoring negotiation nursing optimization planning preparation prevention processing
 programming reconciliation recruitment registration regulation repair reporting research resolution safety sales sampling
 scheduling screening security selling sourcing strategy surgery testing therapy tracking training troubleshooting tuning
-validation verification welding writing teaching technique
+validation verification welding writing teaching detection education extraction feeding
+interpretation production provisioning removal replacement valuation credential endorsement
 `;
