@@ -1,0 +1,28 @@
+import type { Browser } from 'playwright-core';
+import { SLOW_MODE_DELAY_MS } from '../../dev/standInModes';
+import { openPreview, type PreviewOptions } from '../preview/openPreview';
+import { AppDriver } from './AppDriver';
+import { DEFAULT_SEED_DATA } from './seedData';
+
+// Keeps a snackbar, or the loading state of a slow stand-in, on screen for as long as capturing takes.
+const SUSPEND_LONG_TIMERS_SCRIPT = `{
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs, ...args) =>
+    delayMs >= ${SLOW_MODE_DELAY_MS} ? 0 : setTimeout(callback, delayMs, ...args);
+}`;
+
+/** Opens the preview as a touch screen, with the default seed data unless `options` replaces it. */
+export async function openApp(browser: Browser, options: PreviewOptions): Promise<AppDriver> {
+  const page = await openPreview(browser, {
+    ...DEFAULT_SEED_DATA,
+    hasTouch: true,
+    ...options,
+    async preparePage(newPage) {
+      await newPage.addInitScript(SUSPEND_LONG_TIMERS_SCRIPT);
+      await options.preparePage?.(newPage);
+    },
+  });
+  // Thumbnails and excerpts appear only after the document fonts have downloaded.
+  await page.waitForLoadState('networkidle');
+  return new AppDriver(page);
+}

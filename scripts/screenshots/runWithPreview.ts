@@ -1,0 +1,14 @@
+import type { Browser } from 'playwright-core';
+import { startPreviewServer } from '../../dev/server/startPreviewServer';
+import { launchChromium } from '../chromium/launchChromium';
+
+/** Runs `task` with Chromium and the preview server, and closes both afterwards. */
+export async function runWithPreview(task: (browser: Browser, previewUrl: string) => Promise<void>): Promise<void> {
+  const browser = await launchChromium();
+  try {
+    const server = await startPreviewServer();
+    await task(browser, server.url).finally(() => server.close());
+  } finally {
+    await browser.close();
+  }
+}
