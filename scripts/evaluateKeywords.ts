@@ -1,10 +1,8 @@
 import { sumBy } from 'es-toolkit';
-import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { compareWithLabels } from '../dev/jobAds/compareWithLabels';
 import { type JobAdSetName, readJobAds } from '../dev/jobAds/readJobAds';
 import { extractKeywords } from '../src/domain/review/extractKeywords';
-import { runInHermes } from './hermes/runInHermes';
 
 function formatShare(count: number, totalCount: number): string {
   return `${((100 * count) / totalCount).toFixed(1)}% (${count}/${totalCount})`;
@@ -28,12 +26,6 @@ function printEvaluation(setName: JobAdSetName, printsErrors: boolean): void {
   }
 }
 
-async function main(): Promise<void> {
-  const flag = { type: 'boolean', default: false } as const;
-  const { values } = parseArgs({ options: { errors: flag, time: flag } });
-  printEvaluation('tuning', values.errors);
-  printEvaluation('heldOut', values.errors);
-  if (values.time) console.log(`Hermes\n${await runInHermes(join(__dirname, 'hermes/keywordTiming.entry.ts'))}`);
-}
-
-void main();
+const { values } = parseArgs({ options: { errors: { type: 'boolean', default: false } } });
+printEvaluation('tuning', values.errors);
+printEvaluation('heldOut', values.errors);
