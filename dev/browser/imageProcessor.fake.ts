@@ -30,6 +30,8 @@ export function createBrowserImageProcessor(modes: StandInModes, disk: BrowserDi
       const rotatedImage = await decodeRotatedImage(readDiskFile(disk, uri), operations.rotationDegrees);
       const { crop, outputSize } = resolveImageGeometry(rotatedImage, operations);
       const context = createCanvasContext(outputSize);
+      context.fillStyle = operations.backgroundColor ?? 'transparent';
+      context.fillRect(0, 0, outputSize.width, outputSize.height);
       context.drawImage(
         rotatedImage,
         crop.x,

@@ -4,12 +4,12 @@ import { Platform } from 'react-native';
 import type { Services } from '../services/Services';
 import { createFileStore } from './createFileStore';
 import { createFontLoader } from './createFontLoader';
+import { createImageProcessor } from './createImageProcessor';
 import { AndroidDatePicker } from './datePicker/AndroidDatePicker';
 import { IosDatePicker } from './datePicker/IosDatePicker';
 import { fileDialogs } from './fileDialogs';
 import { getFontAsset } from './getFontAsset';
 import { imagePicker } from './imagePicker';
-import { imageProcessor } from './imageProcessor';
 import { keyValueStore } from './keyValueStore';
 import { mailComposer } from './mailComposer';
 import { noOpAdProvider } from './noOpAdProvider';
@@ -19,14 +19,16 @@ import { createWebViewLayoutEngine } from './webView/createWebViewLayoutEngine';
 import { HtmlView } from './webView/HtmlView';
 
 export function createDeviceServices(): Services {
+  const { layoutEngine, LayoutEngineHost, evaluateScript } = createWebViewLayoutEngine();
   return {
-    ...createWebViewLayoutEngine(),
+    layoutEngine,
+    LayoutEngineHost,
     keyValueStore,
     documentFiles: createFileStore(Paths.document),
     cacheFiles: createFileStore(Paths.cache),
     fontLoader: createFontLoader(getFontAsset),
     imagePicker,
-    imageProcessor,
+    imageProcessor: createImageProcessor(evaluateScript),
     pdfPrinter,
     shareSheet,
     fileDialogs,

@@ -85,6 +85,12 @@ describe('a JPEG with EXIF orientation 6 and GPS tags', () => {
   });
 });
 
+it('stores a transparent PNG photo on white', async () => {
+  const { getPixel } = await saveImage(await openCropper('photo', SIGNATURE_PATH));
+
+  expect(getPixel(150, 150)).toEqual([255, 255, 255, 255]);
+});
+
 it('keeps a 1200 x 300 PNG signature whole and transparent', async () => {
   const { width, height, getPixel } = await saveImage(await openCropper('signature', SIGNATURE_PATH));
 

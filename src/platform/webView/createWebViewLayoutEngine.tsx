@@ -8,7 +8,9 @@ import type { Services } from '../../services/Services';
 import { createScriptChannel, type ScriptChannel } from './createScriptChannel';
 import { StaticWebView } from './StaticWebView';
 
-const MEASURE_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
+
+type WebViewLayoutEngine = Pick<Services, 'layoutEngine' | 'LayoutEngineHost'> & Pick<ScriptChannel, 'evaluateScript'>;
 
 /** One loaded copy of the layout page. */
 interface PageSession {
@@ -23,7 +25,7 @@ function createPageSession(sessionId: number): PageSession {
 }
 
 /** Measures in one web view, which is remounted after a failed request or the termination of its renderer. */
-export function createWebViewLayoutEngine(): Pick<Services, 'layoutEngine' | 'LayoutEngineHost'> {
+export function createWebViewLayoutEngine(): WebViewLayoutEngine {
   const usePageSession = create(() => createPageSession(0));
 
   function restartSession({ sessionId, channel }: PageSession): void {
@@ -33,17 +35,15 @@ export function createWebViewLayoutEngine(): Pick<Services, 'layoutEngine' | 'La
     channel.rejectPendingRequests(new Error(`The layout page of sessionId ${sessionId} was unloaded`));
   }
 
-  const layoutEngine: LayoutEngine = {
-    async measureBlocks(request) {
-      const session = usePageSession.getState();
-      try {
-        return await withTimeout(() => session.engine.measureBlocks(request), MEASURE_TIMEOUT_MS);
-      } catch (error) {
-        restartSession(session);
-        throw error;
-      }
-    },
-  };
+  async function runInSession<Result>(sendRequest: (session: PageSession) => Promise<Result>): Promise<Result> {
+    const session = usePageSession.getState();
+    try {
+      return await withTimeout(() => sendRequest(session), REQUEST_TIMEOUT_MS);
+    } catch (error) {
+      restartSession(session);
+      throw error;
+    }
+  }
 
   function LayoutEngineHost(): ReactElement {
     const session = usePageSession();
@@ -66,7 +66,11 @@ export function createWebViewLayoutEngine(): Pick<Services, 'layoutEngine' | 'La
     );
   }
 
-  return { layoutEngine, LayoutEngineHost };
+  return {
+    layoutEngine: { measureBlocks: (request) => runInSession(({ engine }) => engine.measureBlocks(request)) },
+    evaluateScript: (expression) => runInSession(({ channel }) => channel.evaluateScript(expression)),
+    LayoutEngineHost,
+  };
 }
 
 const styles = StyleSheet.create({

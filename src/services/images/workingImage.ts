@@ -7,7 +7,7 @@ import { storeImage } from './imageFiles';
 
 type ImageServices = Pick<Services, 'imageProcessor' | 'documentFiles'>;
 
-/** The temporary copy that the cropper shows. The cropped image has the same `format`. */
+/** The temporary copy that the cropper shows. It is a PNG when its source may be transparent. */
 export interface WorkingImage extends ProcessedImage {
   kind: ImageKind;
   format: ImageOperations['format'];
@@ -25,6 +25,7 @@ export interface ImageEdit {
 export const MAX_SIDE_PX: Record<ImageKind, number> = { photo: 600, signature: 720 };
 
 const JPEG_QUALITY = 0.8;
+const PHOTO_BACKGROUND_COLOR = '#FFFFFF';
 // Leaves enough detail for a tight crop, within the texture size that every phone can display.
 const WORKING_OPERATIONS = { maxSidePx: 3000, quality: 0.95 };
 const OPAQUE_MIME_TYPE_PATTERN = /^image\/(jpe?g|hei[cf])$/;
@@ -34,8 +35,7 @@ async function createWorkingImage(
   kind: ImageKind,
   { uri, mimeType }: PickedImage,
 ): Promise<WorkingImage> {
-  const mayBeTransparent = !OPAQUE_MIME_TYPE_PATTERN.test(mimeType ?? '');
-  const format = kind === 'signature' && mayBeTransparent ? 'png' : 'jpeg';
+  const format = OPAQUE_MIME_TYPE_PATTERN.test(mimeType ?? '') ? 'jpeg' : 'png';
   const image = await services.imageProcessor.processImage(uri, { ...WORKING_OPERATIONS, format });
   return { ...image, kind, format, isStored: false };
 }
@@ -58,21 +58,23 @@ export async function openStoredImage(services: ImageServices, kind: ImageKind, 
   return { ...(await createWorkingImage(services, kind, storedImage)), isStored: true };
 }
 
-/** Stores `image` with `edit` applied and returns the relative path of the new file. */
+/** Stores `image` with `edit` applied and returns the relative path of the new file. A photo is always a JPEG. */
 export async function storeEditedImage(
   services: ImageServices,
   image: WorkingImage,
   { rotationDegrees, crop }: ImageEdit,
 ): Promise<string> {
+  const format = image.kind === 'photo' ? 'jpeg' : image.format;
   const { uri } = await services.imageProcessor.processImage(image.uri, {
     rotationDegrees,
     crop: { x: crop.left, y: crop.top, ...getBoundsSize(crop) },
     maxSidePx: MAX_SIDE_PX[image.kind],
-    format: image.format,
+    backgroundColor: format === image.format ? undefined : PHOTO_BACKGROUND_COLOR,
+    format,
     quality: JPEG_QUALITY,
   });
   try {
-    return await storeImage(services, uri, image.format === 'png' ? 'png' : 'jpg');
+    return await storeImage(services, uri, format === 'png' ? 'png' : 'jpg');
   } catch (error) {
     await services.imageProcessor.deleteTemporaryImage(uri);
     throw error;

@@ -31,6 +31,8 @@ export interface ImageOperations {
   crop?: CropRectangle;
   /** Upper bound for the longer side. An image is never upscaled. */
   maxSidePx?: number;
+  /** A CSS color that replaces transparency, which JPEG otherwise turns black. */
+  backgroundColor?: string;
   format: 'jpeg' | 'png';
   /** JPEG quality from 0 to 1. */
   quality: number;

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { resetNativeFiles, writeCacheFile } from '../../tests/support/nativeFiles';
-import { imageProcessor } from './imageProcessor';
+import { createImageProcessor } from './createImageProcessor';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -9,6 +9,9 @@ jest.mock('expo-image-manipulator', () => ({
 
 const SOURCE_URI = 'file:///cache/ImagePicker/1.heic';
 const JPEG_OPERATIONS = { format: 'jpeg', quality: 0.8 } as const;
+
+const evaluateScript = jest.fn();
+const imageProcessor = createImageProcessor(evaluateScript);
 
 afterEach(resetNativeFiles);
 
@@ -27,6 +30,18 @@ it('saves in the requested format and quality', async () => {
 
   expect(await imageProcessor.processImage(SOURCE_URI, JPEG_OPERATIONS)).toEqual(result);
   expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
+});
+
+it('fills a background by passing a PNG through the web view', async () => {
+  const { image } = mockManipulator(400, 300);
+  writeCacheFile('output.jpg', 'transparent');
+  evaluateScript.mockResolvedValue(btoa('opaque'));
+
+  const { uri } = await imageProcessor.processImage(SOURCE_URI, { ...JPEG_OPERATIONS, backgroundColor: '#FFFFFF' });
+
+  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'png' }));
+  expect(evaluateScript).toHaveBeenCalledWith(expect.stringContaining(btoa('transparent')));
+  expect(await new File(uri).text()).toBe('opaque');
 });
 
 it('rotates before it reads the image size', async () => {

@@ -5,6 +5,8 @@ import type { ImageOperations, ImageProcessor, ProcessedImage } from '../service
 import { assertFileHasContent } from './assertFileHasContent';
 import { resolveImageGeometry } from './imageGeometry';
 import { mapStorageFullError } from './mapStorageFullError';
+import type { ScriptChannel } from './webView/createScriptChannel';
+import { fillImageBackground } from './webView/fillImageBackground';
 
 const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
@@ -34,11 +36,24 @@ async function applyOperations(uri: string, operations: ImageOperations): Promis
   }
 }
 
-export const imageProcessor: ImageProcessor = {
-  // Images decode at full size, so two at once can exhaust memory.
-  processImage: limitAsync((uri, operations) => mapStorageFullError(() => applyOperations(uri, operations)), 1),
-  async deleteTemporaryImage(uri) {
-    const file = new File(uri);
-    if (file.exists) file.delete();
-  },
-};
+/** expo-image-manipulator cannot fill a background on a phone, so `evaluateScript` does that in a web view. */
+export function createImageProcessor(evaluateScript: ScriptChannel['evaluateScript']): ImageProcessor {
+  async function processImage(uri: string, operations: ImageOperations): Promise<ProcessedImage> {
+    if (!operations.backgroundColor) return applyOperations(uri, operations);
+    const image = await applyOperations(uri, { ...operations, format: 'png' });
+    const file = new File(image.uri);
+    const base64 = await fillImageBackground(evaluateScript, await file.base64(), operations);
+    await file.write(base64, { encoding: 'base64' });
+    assertFileHasContent(image.uri);
+    return image;
+  }
+
+  return {
+    // Images decode at full size, so two at once can exhaust memory.
+    processImage: limitAsync((uri, operations) => mapStorageFullError(() => processImage(uri, operations)), 1),
+    async deleteTemporaryImage(uri) {
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    },
+  };
+}
