@@ -33,3 +33,9 @@ it('passes a verb that starts a fifth of many bullets', () => {
 
   expect(findInBullets('Led sales.', 'Led hiring.', 'Led audits.', ...otherBullets)).toEqual([]);
 });
+
+it('reports a fifth use however many bullets there are', () => {
+  const bullets = Array.from({ length: 40 }, (_value, index) => (index < 5 ? 'Led sales.' : `${index} hires.`));
+
+  expect(findInBullets(...bullets)).toHaveLength(1);
+});

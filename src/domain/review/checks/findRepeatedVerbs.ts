@@ -1,9 +1,10 @@
-import { capitalize, difference, uniq } from 'es-toolkit';
+import { capitalize, clamp, difference, uniq } from 'es-toolkit';
 import type { Resume } from '../../resume/resumeSchema';
 import type { Finding } from '../finding';
 import { type Bullet, listBullets } from './jobBullets';
 
 const MIN_ALLOWED_USE_COUNT = 2;
+const MAX_ALLOWED_USE_COUNT = 4;
 const MAX_BULLET_SHARE = 0.2;
 // These are not verbs, and most have a finding of their own.
 const NON_VERBS = ['', 'The', 'An', 'As', 'In', 'My', 'Our', 'We', 'Responsible'];
@@ -16,7 +17,11 @@ function getFirstWord({ text }: Bullet): string {
 export function findRepeatedVerbs({ experience }: Resume): Finding[] {
   const bullets = experience.flatMap(listBullets).map((bullet) => ({ ...bullet, verb: getFirstWord(bullet) }));
   const verbs = difference(uniq(bullets.map(({ verb }) => verb)), NON_VERBS);
-  const allowedUseCount = Math.max(MIN_ALLOWED_USE_COUNT, Math.floor(bullets.length * MAX_BULLET_SHARE));
+  const allowedUseCount = clamp(
+    Math.floor(bullets.length * MAX_BULLET_SHARE),
+    MIN_ALLOWED_USE_COUNT,
+    MAX_ALLOWED_USE_COUNT,
+  );
 
   return verbs.flatMap((verb) => {
     const uses = bullets.filter((bullet) => bullet.verb === verb);
