@@ -21,6 +21,18 @@ function getElementAt<Element>(this: Element[], index: number): Element | undefi
   return this[index < 0 ? this.length + index : index];
 }
 
+function settleAll(values: unknown[]): Promise<object[]> {
+  return Promise.all(
+    values.map((input) =>
+      Promise.resolve(input).then(
+        (value) => ({ status: 'fulfilled', value }),
+        (reason: unknown) => ({ status: 'rejected', reason }),
+      ),
+    ),
+  );
+}
+
+Object.assign(Promise, { allSettled: settleAll });
 Object.assign(globalThis, { global: globalThis, TextEncoder: Utf8Encoder, TextDecoder: Utf8Decoder });
 Reflect.defineProperty(Array.prototype, 'at', { value: getElementAt, writable: true, configurable: true });
 
