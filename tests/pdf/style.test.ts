@@ -6,50 +6,47 @@ import { setUpPipeline } from './support/setUpPipeline';
 
 const { layoutResume, printDocument } = setUpPipeline();
 
-// At the default style, one page holds 8 of these jobs.
-function layoutJobs(jobCount: number, style: Partial<ResumeStyle> = {}) {
-  const experience = range(jobCount).map(() => buildExperience({ details: ['First', 'Second', 'Third'] }));
+// At the default style, one page holds about 47 of these bullets.
+function layoutBullets(bulletCount: number, style: Partial<ResumeStyle> = {}) {
+  const experience = [buildExperience({ details: range(bulletCount).map((index) => `Result ${index}`) })];
   return layoutResume(buildResume({ experience, style: { ...DEFAULT_RESUME_STYLE, ...style } }));
 }
 
-it.each([{ textSize: 'small' }, { spacing: 'tight' }] as const)(
-  'fits one more job on the page with %j',
-  async (style) => {
-    expect((await layoutJobs(9, style)).pageCount).toBe(1);
-  },
-);
-
-it('needs a second page with large text and airy spacing', async () => {
-  expect((await layoutJobs(8, { textSize: 'large', spacing: 'airy' })).pageCount).toBe(2);
+it.each<[number, Partial<ResumeStyle>, number]>([
+  [46, {}, 1],
+  [46, { textSize: 'large' }, 2],
+  [46, { spacing: 'airy' }, 2],
+  [49, {}, 2],
+  [49, { textSize: 'small' }, 1],
+  [49, { spacing: 'tight' }, 1],
+])('gives %i bullets with style %j a page count of %i', async (bulletCount, style, pageCount) => {
+  expect((await layoutBullets(bulletCount, style)).pageCount).toBe(pageCount);
 });
 
 it.each([
-  [8, false],
-  [9, true],
-  [14, false],
-])('reports for %i jobs that only a few lines spill: %s', async (jobCount, hasShortOverflow) => {
-  expect((await layoutJobs(jobCount)).hasShortOverflow).toBe(hasShortOverflow);
+  [46, false],
+  [50, true],
+  [70, false],
+])('reports for %i bullets that only a few lines spill: %s', async (bulletCount, hasShortOverflow) => {
+  expect((await layoutBullets(bulletCount)).hasShortOverflow).toBe(hasShortOverflow);
 });
 
 describe('Fit to one page', () => {
-  const fitJobs = (jobCount: number) => layoutJobs(jobCount, { fitToOnePage: true });
+  const fitBullets = (bulletCount: number) => layoutBullets(bulletCount, { fitToOnePage: true });
 
   it('leaves a resume that already fits unchanged', async () => {
-    expect((await fitJobs(3)).scale).toEqual({ text: 1, spacing: 1 });
+    expect((await fitBullets(10)).scale).toEqual({ text: 1, spacing: 1 });
   });
 
   it('tightens spacing before it shrinks text', async () => {
-    const details = range(47).map((index) => `Result ${index}`);
-    const style = { ...DEFAULT_RESUME_STYLE, fitToOnePage: true };
-
-    const { fit, scale } = await layoutResume(buildResume({ experience: [buildExperience({ details })], style }));
+    const { fit, scale } = await fitBullets(49);
 
     expect(fit).toEqual({ status: 'fitted', textScale: 1 });
     expect(scale.spacing).toBeLessThan(1);
   });
 
   it('prints one page with smaller text when spacing is not enough', async () => {
-    const document = await fitJobs(11);
+    const document = await fitBullets(56);
 
     expect(document.fit).toEqual({ status: 'fitted', textScale: document.scale.text });
     expect(document.scale.text).toBeLessThan(1);
@@ -57,7 +54,7 @@ describe('Fit to one page', () => {
   });
 
   it('keeps the normal layout when 8.5 pt text would still overflow', async () => {
-    const { fit, scale, pageCount } = await fitJobs(13);
+    const { fit, scale, pageCount } = await fitBullets(65);
 
     expect({ fit, scale, pageCount }).toEqual({
       fit: { status: 'tooLong' },
