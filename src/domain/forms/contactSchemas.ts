@@ -13,7 +13,7 @@ export const optionalEmailSchema = createTextSchema(normalizeEmail, MAX_LENGTH.s
 export const optionalPhoneSchema = z
   .string()
   .overwrite(normalizePhone)
-  .refine((phone) => phone === '' || isValidPhone(phone), 'Use 6 to 20 digits, spaces or + - ( )');
+  .refine((phone) => phone === '' || isValidPhone(phone), 'Use 6 to 20 characters in all: digits, spaces or + - ( )');
 
 export const optionalWebAddressSchema = createTextSchema(normalizeWebAddress, MAX_LENGTH.singleLine).refine(
   (address) => address === '' || isValidWebAddress(address),

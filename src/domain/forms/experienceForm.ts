@@ -23,10 +23,9 @@ interface ExperienceFormValues extends Period {
 
 export type ExperienceFormSchema = z.ZodType<Omit<Experience, keyof ListItem>, ExperienceFormValues>;
 
-/** Removes a typed list marker, since the template prints its own. A leading ordinal such as "1. Platz" stays. */
+/** Removes a typed list marker, since the template prints its own. */
 export function normalizeBullet(text: string): string {
-  const line = normalizeSingleLine(text);
-  return /^\d/.test(line) ? line : splitBullets(line).join('');
+  return splitBullets(normalizeSingleLine(text)).join('');
 }
 
 function createDetailsSchema(maxCount: number): z.ZodType<string[], ExperienceFormValues['details']> {

@@ -8,6 +8,7 @@ it.each([
   ['Office (Word\nSQL, Figma', ['Office (Word', 'SQL', 'Figma']],
   ['Improv :), Chess', ['Improv :)', 'Chess']],
   ['书法，围棋、摄影', ['书法', '围棋', '摄影']],
+  ['Python; C++ | SQL • Git', ['Python', 'C++', 'SQL', 'Git']],
   ['SQL, sql', ['SQL']],
   [' , ', []],
 ])('splits %j into %j', (text, expected) => {

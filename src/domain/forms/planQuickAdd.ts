@@ -3,8 +3,8 @@ import { isSameName } from '../text/isSameName';
 import { splitBullets } from '../text/splitBullets';
 import { createUniqueNameSchema } from './createUniqueNameSchema';
 
-// The Latin, Arabic and two CJK commas.
-const COMMAS = ',،，、';
+// The Latin, Arabic and two CJK commas, then the separators of a list that is copied from another resume.
+const SEPARATORS = ',،，、;|•';
 
 export interface QuickAddPlan {
   acceptedNames: string[];
@@ -20,13 +20,13 @@ function splitOutsideParentheses(line: string): string[] {
   for (const character of line) {
     if (character === '(') depth += 1;
     if (character === ')') depth = Math.max(0, depth - 1);
-    if (depth === 0 && COMMAS.includes(character)) names.push('');
+    if (depth === 0 && SEPARATORS.includes(character)) names.push('');
     else names[names.length - 1] += character;
   }
   return compact(names.map((name) => name.trim()));
 }
 
-/** Splits `text` on commas and lines, and accepts at most `capacity` valid names that are not in `existingNames`. */
+/** Splits `text` on separators and lines, and accepts at most `capacity` valid names that are not in `existingNames`. */
 export function planQuickAdd(text: string, existingNames: readonly string[], capacity: number): QuickAddPlan {
   const nameSchema = createUniqueNameSchema(existingNames);
   const plan: QuickAddPlan = { acceptedNames: [], rejectedNames: [] };

@@ -1,8 +1,11 @@
 import { isValidEmail, normalizeEmail } from './email';
 
-it.each(['ira@example.com ', '\u200Eira@example.com', 'mailto:ira@example.com'])('normalizes the email %j', (text) => {
-  expect(normalizeEmail(text)).toBe('ira@example.com');
-});
+it.each(['ira@example.com ', '\u200Eira@example.com', 'mailto:ira@example.com', 'Ira Novak <ira@example.com>'])(
+  'normalizes the email %j',
+  (text) => {
+    expect(normalizeEmail(text)).toBe('ira@example.com');
+  },
+);
 
 it.each(['user@example.com', "o'neil+jobs@mail.example.co.uk", 'jürgen@müller.example'])('accepts %j', (email) => {
   expect(isValidEmail(email)).toBe(true);

@@ -1,13 +1,38 @@
+import { compact } from 'es-toolkit';
 import { normalizeMultiline } from './normalizeText';
 
 // U+F0B7 and U+F0A7 are the Symbol and Wingdings bullets that Word puts on the clipboard.
 // A dash, asterisk or number is a marker only before a space, so "-5% churn" and "1.5 million" stay whole.
-const MARKER_PATTERN = /^(?:[•◦▪■●○‣⁃·➢►✓\uF0B7\uF0A7] ?|(?:[-–—*]|\d{1,2}[.)])(?: |$))/;
+const BULLET_MARKER_PATTERN = /^(?:[•◦▪■●○‣⁃·➢►✓\uF0B7\uF0A7] ?|[-–—*](?: |$))/;
+const NUMBER_MARKER_PATTERN = /^\d{1,2}[.)](?: |$)/;
 
-/** Returns the non-empty lines of `text` without their list markers. */
+export function hasBulletMarker(line: string): boolean {
+  return BULLET_MARKER_PATTERN.test(line);
+}
+
+/**
+ * Returns the items of the list in `text` without their markers. Each line is an item, except that a line without a
+ * marker continues a marked item directly above it, because text copied from a PDF breaks wherever it wrapped.
+ */
 export function splitBullets(text: string): string[] {
-  return normalizeMultiline(text)
-    .split('\n')
-    .map((line) => line.replace(MARKER_PATTERN, ''))
-    .filter((line) => line !== '');
+  const lines = normalizeMultiline(text).split('\n');
+  // A single number is an ordinal, as in "1. Platz".
+  const isNumbered = lines.filter((line) => NUMBER_MARKER_PATTERN.test(line)).length > 1;
+  const bullets: string[] = [];
+  let isInMarkedItem = false;
+
+  for (const line of lines) {
+    const content = line.replace(
+      isNumbered && !hasBulletMarker(line) ? NUMBER_MARKER_PATTERN : BULLET_MARKER_PATTERN,
+      '',
+    );
+    const hasMarker = content !== line;
+    if (isInMarkedItem && !hasMarker && line !== '') {
+      bullets.push(`${bullets.pop()} ${content}`.trim());
+    } else {
+      bullets.push(content);
+      isInMarkedItem = hasMarker;
+    }
+  }
+  return compact(bullets);
 }

@@ -4,6 +4,8 @@ it.each([
   ['github.com/ira', 'https://github.com/ira'],
   [' www.example.com ', 'https://www.example.com'],
   ['example.com:8080/cv', 'https://example.com:8080/cv'],
+  ['linkedin.com/in/ira?utm_source=share&utm_medium=ios_app', 'https://linkedin.com/in/ira'],
+  ['https://example.com/?utm_source=share&user=7#cv', 'https://example.com/?user=7#cv'],
   ['Http://example.com/CV', 'http://example.com/CV'],
 ])('normalizes the web address %j to %j', (text, expectedAddress) => {
   expect(normalizeWebAddress(text)).toBe(expectedAddress);
