@@ -22,6 +22,12 @@ describe('section rows', () => {
     expect(screen.getByRole('button', { name: 'Experience' })).toHaveTextContent(/2 jobs/);
   });
 
+  it('counts a declaration that has only a place and date as added', async () => {
+    await openEditor({ personal: { declarationPlace: 'München', declarationDate: '2027-01-09' } });
+
+    expect(screen.getByRole('button', { name: 'Declaration' })).toHaveTextContent(/2 words/);
+  });
+
   it('flags a photo whose file is missing', async () => {
     await openEditor({ personal: { photoUri: 'images/missing.jpg' } });
 

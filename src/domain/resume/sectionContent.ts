@@ -17,6 +17,11 @@ function countPersonalDetails(personal: Personal): number {
   return compact([fullName, email, phone, website, ...links, address, city, dateOfBirth, nationality]).length;
 }
 
+/** A place and date also print without a text, as they do at the end of a German resume. */
+function countDeclarationWords({ declaration, declarationPlace, declarationDate }: Personal): number {
+  return countWords(declaration || compact([declarationPlace, declarationDate]).join(' '));
+}
+
 /** Returns a section's size in its own unit: items, words, filled fields or images. */
 export function countSectionContent(resume: Resume, sectionId: SectionId): number {
   if (isCustomSectionId(sectionId)) return findCustomSection(resume, sectionId)?.entries.length ?? 0;
@@ -29,8 +34,9 @@ export function countSectionContent(resume: Resume, sectionId: SectionId): numbe
       return resume.personal.signatureUri ? 1 : 0;
     case 'headline':
     case 'objective':
-    case 'declaration':
       return countWords(resume.personal[sectionId]);
+    case 'declaration':
+      return countDeclarationWords(resume.personal);
     default:
       return resume[sectionId].length;
   }
