@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showSnackbar } from '../store/snackbarStore';
+import { dismissSnackbar, showSnackbar } from '../store/snackbarStore';
 
 interface ExclusiveTask {
   isRunning: boolean;
@@ -15,6 +15,8 @@ export function useExclusiveTask(describeFailure: (error: unknown) => string): E
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
+    // The failure of an earlier attempt must not outlast a retry that succeeds.
+    dismissSnackbar();
     try {
       await task();
     } catch (error) {

@@ -141,3 +141,24 @@ it('redirects a link to the import summary when no file was picked', async () =>
 
   expect(screen).toHavePathname('/');
 });
+
+describe('reading a file', () => {
+  async function startEndlessRead(url: string) {
+    const { fileDialogs } = await renderApp({ url });
+    const file = { fileName: 'backup.zip', sizeBytes: 1, readBytes: () => new Promise<Uint8Array>(() => {}) };
+    jest.spyOn(fileDialogs, 'pickFile').mockResolvedValue(file);
+    await pressButton('Import a file');
+  }
+
+  it('shows progress on the Resumes tab', async () => {
+    await startEndlessRead('/');
+
+    expect(screen.getByRole('button', { name: 'Import a file' })).toBeBusy();
+  });
+
+  it('shows progress in Settings', async () => {
+    await startEndlessRead('/settings');
+
+    expect(screen.getByLabelText('In progress')).toBeOnTheScreen();
+  });
+});

@@ -99,6 +99,16 @@ describe('Share', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Could not export the file.');
   });
+
+  it('removes the failure message when a retry succeeds', async () => {
+    const { modes } = await renderResumeRoute('preview', { modes: { shareSheet: 'failing' } });
+    await pressButton('Share');
+    modes.shareSheet = 'working';
+
+    await pressButton('Share');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });
 
 describe('Save to device', () => {

@@ -8,16 +8,21 @@ import { readImportFile } from '../../services/imports/readImportFile';
 import { getDefaultSettings } from '../../services/storage/getDefaultSettings';
 import { getLibrary } from '../../store/libraryState';
 import { setPendingImport } from '../../store/pendingImportStore';
-import { dismissSnackbar } from '../../store/snackbarStore';
+
+interface FileImport {
+  /** True from the tap, so that a spinner is already showing when decoding a backup blocks the JavaScript thread. */
+  isImporting: boolean;
+  importFile: () => Promise<void>;
+}
 
 function describeReadFailure(error: unknown): string {
   return error instanceof ImportError ? error.message : 'Could not read this file. Nothing was imported.';
 }
 
-/** Returns a function that lets the user pick a file, then opens its import summary or says why it was refused. */
-export function useImportFile(): () => Promise<void> {
+/** Lets the user pick a file, then opens its import summary or says why it was refused. */
+export function useImportFile(): FileImport {
   const { fileDialogs } = useServices();
-  const { runTask } = useExclusiveTask(describeReadFailure);
+  const { isRunning, runTask } = useExclusiveTask(describeReadFailure);
 
   async function importFile(): Promise<void> {
     const file = await fileDialogs.pickFile();
@@ -26,9 +31,8 @@ export function useImportFile(): () => Promise<void> {
     const content = await readImportFile(file, getLibrary().settings, creationContext);
     const plan = planImport(content, getLibrary(), getDefaultSettings(), creationContext.createId);
     setPendingImport({ content, plan });
-    dismissSnackbar();
     router.navigate('/import');
   }
 
-  return () => runTask(importFile);
+  return { isImporting: isRunning, importFile: () => runTask(importFile) };
 }

@@ -5,7 +5,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { UnreadableDocumentsNotice } from '../launch/UnreadableDocumentsNotice';
 import { TemplateFan } from './TemplateFan';
 
-export function ResumesEmptyState({ onImport }: { onImport: () => void }): ReactNode {
+interface ResumesEmptyStateProps {
+  isImporting: boolean;
+  onImport: () => void;
+}
+
+export function ResumesEmptyState({ isImporting, onImport }: ResumesEmptyStateProps): ReactNode {
   return (
     <EmptyState
       notice={<UnreadableDocumentsNotice />}
@@ -20,7 +25,13 @@ export function ResumesEmptyState({ onImport }: { onImport: () => void }): React
         label="Start from an example"
         onPress={() => router.navigate('/new-resume?example=1')}
       />
-      <AppButton variant="text" icon="folder-open-outline" label="Import a file" onPress={onImport} />
+      <AppButton
+        variant="text"
+        icon="folder-open-outline"
+        label="Import a file"
+        isBusy={isImporting}
+        onPress={onImport}
+      />
     </EmptyState>
   );
 }

@@ -16,7 +16,7 @@ import { ResumesEmptyState } from './ResumesEmptyState';
 
 export function ResumesScreen(): ReactNode {
   const resumeById = useResumeStore((state) => state.resumeById);
-  const importFile = useImportFile();
+  const { isImporting, importFile } = useImportFile();
   const [menuResume, setMenuResume] = useState<Resume | null>(null);
   const resumes = orderBy(Object.values(resumeById), ['updatedAt'], ['desc']);
 
@@ -26,13 +26,19 @@ export function ResumesScreen(): ReactNode {
         header={
           <AppHeader leading="logo" title="Hireleaf">
             {resumes.length > 0 && (
-              <HeaderButton variant="text" icon="folder-open-outline" label="Import" onPress={importFile} />
+              <HeaderButton
+                variant="text"
+                icon="folder-open-outline"
+                label="Import"
+                isBusy={isImporting}
+                onPress={importFile}
+              />
             )}
           </AppHeader>
         }
         notice={<UnreadableDocumentsNotice />}
         footer={<AdSlot slot="resumes" />}
-        emptyState={<ResumesEmptyState onImport={importFile} />}
+        emptyState={<ResumesEmptyState isImporting={isImporting} onImport={importFile} />}
         listTitle="Your resumes"
         items={resumes}
         renderCard={(resume, isVisible) => (

@@ -28,7 +28,7 @@ function describeBackupFailure(error: unknown): string {
 
 export function DataGroup(): ReactNode {
   const services = useServices();
-  const importFile = useImportFile();
+  const { isImporting, importFile } = useImportFile();
   const { resumesLabel, coverLettersLabel } = useDocumentCounts();
   const [overlay, setOverlay] = useState<'backup' | 'deleteAll' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
@@ -59,6 +59,7 @@ export function DataGroup(): ReactNode {
           icon="folder-open-outline"
           title="Import a file"
           subtitle="Backup or resume file"
+          isBusy={isImporting}
           onPress={importFile}
         />
         <RowDivider />
