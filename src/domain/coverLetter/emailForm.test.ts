@@ -1,4 +1,4 @@
-import { buildCoverLetter } from '../../../tests/support/builders';
+import { buildCoverLetter, buildResume } from '../../../tests/support/builders';
 import {
   createEmailDefaults,
   createEmailFormSchema,
@@ -11,7 +11,7 @@ import {
 const acmeLetter = buildCoverLetter({ addressee: 'Ms Alvarez', company: 'Acme', body: 'I admire { Company }.' });
 const lumenLetter = buildCoverLetter({ addressee: 'Mr Chen', company: 'Lumen', body: 'I am applying.' });
 const coverLetters = [acmeLetter, lumenLetter];
-const defaultValues = createEmailDefaults('Maya Okonedo', acmeLetter);
+const defaultValues = createEmailDefaults(buildResume(), acmeLetter);
 
 function listInvalidFields(overrides: Partial<EmailFormValues>) {
   const result = createEmailFormSchema(coverLetters).safeParse({ ...defaultValues, ...overrides });
@@ -67,4 +67,10 @@ describe('selectLetter', () => {
 
     expect(selectLetter(values, lumenLetter.id, coverLetters).company).toBe('Northwind');
   });
+});
+
+it('prefills the subject in the document language', () => {
+  const resume = buildResume({ documentLanguage: 'de', personal: { fullName: 'Jürgen Groß' } });
+
+  expect(createEmailDefaults(resume, undefined).subject).toBe('Bewerbung – Jürgen Groß');
 });

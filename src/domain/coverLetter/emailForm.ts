@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { optionalEmailSchema } from '../forms/contactSchemas';
 import { createLineSchema, createMultilineSchema } from '../forms/textSchemas';
 import { MAX_LENGTH } from '../limits';
+import type { Resume } from '../resume/resumeSchema';
 import type { CoverLetter } from './coverLetterSchema';
+import { MAIL_PHRASES_BY_LANGUAGE } from './mailPhrases';
 import { hasPlaceholder, PLACEHOLDER_NAMES } from './placeholders';
 
 export const NO_LETTER_ID = 'none';
@@ -67,12 +69,14 @@ export function createEmailFormSchema(coverLetters: CoverLetter[]): z.ZodType<Em
 }
 
 /** Starts an email with `letter`, or without a letter when there is none. */
-export function createEmailDefaults(fullName: string, letter: CoverLetter | undefined): EmailFormValues {
+export function createEmailDefaults(resume: Resume, letter: CoverLetter | undefined): EmailFormValues {
+  const { fullName } = resume.personal;
+  const { subjectPrefix } = MAIL_PHRASES_BY_LANGUAGE[resume.documentLanguage];
   // A name that reads as a placeholder would be replaced at send time, so it is inserted only then.
   const isNameAmbiguous = PLACEHOLDER_NAMES.some((name) => hasPlaceholder(fullName, name));
   return {
     recipient: '',
-    subject: `Application – ${isNameAmbiguous ? '{fullName}' : fullName}`,
+    subject: `${subjectPrefix} – ${isNameAmbiguous ? '{fullName}' : fullName}`,
     letterId: letter?.id ?? NO_LETTER_ID,
     newText: '',
     addressee: letter?.addressee ?? '',

@@ -1,6 +1,8 @@
 import type { DocumentLanguage } from '../resume/resumeSchema';
 
 interface MailPhrases {
+  /** Precedes the full name in the prefilled subject. */
+  subjectPrefix: string;
   /** Precedes the addressee. It must not depend on the addressee's gender. */
   salutation: string;
   /** The mail body when the letter is attached. */
@@ -8,20 +10,28 @@ interface MailPhrases {
 }
 
 export const MAIL_PHRASES_BY_LANGUAGE: Record<DocumentLanguage, MailPhrases> = {
-  en: { salutation: 'Dear', attachmentNote: 'Please find my cover letter and resume attached.\n\nKind regards,' },
+  en: {
+    subjectPrefix: 'Application',
+    salutation: 'Dear',
+    attachmentNote: 'Please find my cover letter and resume attached.\n\nKind regards,',
+  },
   de: {
+    subjectPrefix: 'Bewerbung',
     salutation: 'Guten Tag',
     attachmentNote: 'Im Anhang finden Sie mein Anschreiben und meinen Lebenslauf.\n\nMit freundlichen Grüßen',
   },
   fr: {
+    subjectPrefix: 'Candidature',
     salutation: 'Bonjour',
     attachmentNote: 'Veuillez trouver ci-joint ma lettre de motivation et mon CV.\n\nCordialement,',
   },
   es: {
+    subjectPrefix: 'Candidatura',
     salutation: 'Buenos días,',
     attachmentNote: 'Adjunto mi carta de presentación y mi currículum.\n\nAtentamente,',
   },
   pt: {
+    subjectPrefix: 'Candidatura',
     salutation: 'Bom dia,',
     attachmentNote: 'Envio em anexo a minha carta de apresentação e o meu currículo.\n\nAtenciosamente,',
   },

@@ -6,7 +6,7 @@ import { resolveEmail } from './resolveEmail';
 const letter = buildCoverLetter({ addressee: '', company: 'Acme', body: 'I admire {company}.\n\n{fullName}' });
 
 function buildEmail(overrides: Partial<EmailFormValues>, resume = buildResume()) {
-  return resolveEmail({ ...createEmailDefaults(resume.personal.fullName, letter), ...overrides }, resume, [letter]);
+  return resolveEmail({ ...createEmailDefaults(resume, letter), ...overrides }, resume, [letter]);
 }
 
 it('fills placeholders in the subject', () => {

@@ -39,7 +39,7 @@ export function ComposeEmailScreen(): ReactNode {
 function ComposeEmailForm(): ReactNode {
   const resume = useCurrentResume();
   const coverLetters = useCoverLetters();
-  const defaultValues = createEmailDefaults(resume.personal.fullName, coverLetters[0]);
+  const defaultValues = createEmailDefaults(resume, coverLetters[0]);
   const form = useSchemaForm(createEmailFormSchema(coverLetters), defaultValues);
   const { isDirty } = useFormState({ control: form.control });
   const { isRestored, discardDraft, closeDraft } = useFormDraft(form, getEmailDraftId(resume));

@@ -13,7 +13,7 @@ export function getEmailDraftId(resume: Resume): DraftId {
 export function readDraftLetter(resume: Resume, coverLetters: CoverLetter[]): LetterInput | null {
   // An unchanged form has no draft, and the recipient is not part of the letter.
   const { data: values } = createEmailFormSchema(coverLetters).safeParse({
-    ...createEmailDefaults(resume.personal.fullName, coverLetters[0]),
+    ...createEmailDefaults(resume, coverLetters[0]),
     ...getDraft(getEmailDraftId(resume)),
     recipient: '',
   });
