@@ -8,7 +8,7 @@ export function RestoredDraftNotice({ onDiscard }: { onDiscard: () => void }): R
       tone="info"
       icon="history"
       title="Draft restored"
-      text="This is what you were typing when the app closed."
+      text="You typed this earlier and have not saved it yet."
     >
       <AppButton variant="text" label="Discard draft" onPress={onDiscard} />
     </NoticeCard>
