@@ -1,23 +1,12 @@
-import { getTextDirection } from '../content/getTextDirection';
 import type { ContentSection, NotedText } from '../content/resumeContent';
-import { html, joinHtml } from '../markup/html';
+import { html } from '../markup/html';
 import { renderDeclaration } from '../markup/renderDeclaration';
 import { renderProjectHeader, renderStackedHeader } from '../markup/renderEntryHeader';
 import { renderRow } from '../markup/renderRow';
-import { renderField, renderNotedText, renderParagraph } from '../markup/renderText';
+import { renderParagraph } from '../markup/renderText';
 import type { Block } from './block';
+import { buildCommaListBlock } from './buildCommaListBlock';
 import { buildEntryBlocks, renderBullet } from './buildEntryBlocks';
-
-function buildCommaListBlock(items: NotedText[], groupName = ''): Block {
-  const direction = getTextDirection(groupName || (items[0]?.text ?? ''));
-  const label = groupName && [renderField('group-name', `${groupName}:`), ' '];
-  const list = joinHtml(items.map(renderNotedText), ', ');
-  return {
-    className: 'comma-list',
-    gap: 'line',
-    content: html`<p class="paragraph splittable" dir="${direction}">${label}${list}</p>`,
-  };
-}
 
 function buildAchievementBlock({ text, note }: NotedText): Block {
   const content = renderRow({

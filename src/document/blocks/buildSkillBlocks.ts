@@ -3,6 +3,7 @@ import type { RatedSkill, SkillGroup } from '../content/resumeContent';
 import { html, type Html } from '../markup/html';
 import { renderField } from '../markup/renderText';
 import type { Block } from './block';
+import { buildCommaListBlock } from './buildCommaListBlock';
 
 // A longer word, such as "Verhandlungsführung", would be split in a column of the full grid.
 const MAX_NARROW_COLUMN_WORD_LENGTH = 16;
@@ -25,6 +26,11 @@ export function buildSkillGridBlocks(
   maxColumnCount: number,
   renderSkill: (skill: RatedSkill) => Html,
 ): Block[] {
+  // Without levels to line up, a grid of short groups is mostly empty cells.
+  const isGrouped = groups.some(({ name }) => name !== '');
+  const hasLevels = groups.some(({ skills }) => skills.some(({ level }) => level > 0));
+  if (isGrouped && !hasLevels) return groups.map(({ name, skills }) => buildCommaListBlock(skills, name));
+
   const columnCount = groups.some(hasLongWord) ? maxColumnCount - 1 : maxColumnCount;
   const buildRowBlock = (skills: RatedSkill[]): Block => ({
     className: 'skill-row',

@@ -59,7 +59,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     column-gap: 11.5mm;
   }
 
-  .comma-list {
+  .comma-list:not(.topic-skills) {
     text-align: center;
   }
 `;
