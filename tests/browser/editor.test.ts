@@ -21,6 +21,17 @@ it('reorders sections by a touch drag', async () => {
   expect(await firstHandle.getAttribute('aria-label')).toBe('Reorder Experience');
 });
 
+it('reorders sections from the menu that a tap on a handle opens', async () => {
+  const page = await openEditor();
+
+  await page.getByLabel('Reorder Experience').tap();
+  await page.getByRole('button', { name: 'Move up' }).tap();
+
+  await page.getByText(/Experience.*Objective/).waitFor();
+  const firstHandle = page.getByLabel(/^Reorder /).first();
+  expect(await firstHandle.getAttribute('aria-label')).toBe('Reorder Experience');
+});
+
 it('closes a sheet by a downward swipe', async () => {
   const page = await openEditor();
   await page.getByRole('button', { name: 'Add section' }).tap();
