@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme/tokens';
+import { useIsLargeFontScale } from '../hooks/useIsLargeFontScale';
+import { MAX_HEADING_FONT_SCALE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -12,13 +13,22 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Fills a screen with an illustration and an explanation. `children` are its buttons. */
 export function EmptyState({ notice, illustration, title, text, children }: EmptyStateProps): ReactNode {
+  // At large font scales the text and buttons need the illustration's space.
+  const hasIllustration = !useIsLargeFontScale();
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       {notice}
-      <View aria-hidden style={styles.illustration}>
-        {illustration}
-      </View>
-      <AppText role="heading" variant="headlineSmall" style={styles.centered}>
+      {hasIllustration && (
+        <View aria-hidden style={styles.illustration}>
+          {illustration}
+        </View>
+      )}
+      <AppText
+        role="heading"
+        variant="headlineSmall"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+        style={styles.centered}
+      >
         {title}
       </AppText>
       <AppText variant="bodyLarge" color="onSurfaceVariant" style={styles.centered}>

@@ -6,3 +6,6 @@ export const MIN_TOUCH_TARGET = 48;
 
 /** Caps text scaling in headers and tab bars, which cannot scroll. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** Caps text scaling in large headings, so that a long word still fits a narrow phone. */
+export const MAX_HEADING_FONT_SCALE = 1.5;

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemeColors } from '../../theme/themes';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { MAX_HEADING_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
 import type { IconName } from '../AppIcon';
 import { AppText } from '../AppText';
 import { IconAvatar, type AvatarTone } from '../IconAvatar';
@@ -37,7 +37,12 @@ export function DialogCard({ title, message, icon, tone, actions, children }: Di
         >
           <View style={styles.introduction}>
             {icon && <IconAvatar icon={icon} tone={tone} size={56} />}
-            <AppText role="heading" variant="titleLarge" style={styles.centered}>
+            <AppText
+              role="heading"
+              variant="titleLarge"
+              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+              style={styles.centered}
+            >
               {title}
             </AppText>
             {message !== undefined && (

@@ -12,6 +12,7 @@ import { StoredImage } from '../../components/resume/StoredImage';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import type { SectionId } from '../../domain/resume/sectionIds';
 import { toggleSectionVisibility } from '../../domain/resume/sectionOperations';
+import { useIsLargeFontScale } from '../../hooks/useIsLargeFontScale';
 import { playHaptic } from '../../services/playHaptic';
 import { updateResume } from '../../store/resumeStore';
 import { useThemeColors } from '../../theme/themes';
@@ -39,11 +40,18 @@ interface SectionRowProps {
 
 export function SectionRow({ resume, sectionId, status, dragHandle, onLongPress }: SectionRowProps): ReactNode {
   const colors = useThemeColors();
+  // At large font scales the title needs the avatar's width.
+  const hasAvatar = !useIsLargeFontScale();
   const { title, icon } = getSectionLabels(resume, sectionId);
   const { avatarTone, statusIcon, iconColor, textColor } = APPEARANCE_BY_STATE[status.state];
   const isHidden = resume.hiddenSections.includes(sectionId);
   const statusText = isHidden ? `${status.text} · Hidden` : status.text;
   const photoPath = sectionId === 'photo' && status.state === 'complete' ? resume.personal.photoUri : null;
+  const avatar = photoPath ? (
+    <StoredImage aria-hidden path={photoPath} style={styles.photo} />
+  ) : (
+    <IconAvatar icon={icon} tone={isHidden ? 'neutral' : avatarTone} />
+  );
 
   function handleToggle(): void {
     playHaptic('selection');
@@ -61,11 +69,7 @@ export function SectionRow({ resume, sectionId, status, dragHandle, onLongPress 
         style={styles.fill}
       >
         <View style={[styles.row, styles.content]}>
-          {photoPath ? (
-            <StoredImage aria-hidden path={photoPath} style={styles.photo} />
-          ) : (
-            <IconAvatar icon={icon} tone={isHidden ? 'neutral' : avatarTone} />
-          )}
+          {hasAvatar && avatar}
           <View style={[styles.fill, styles.text]}>
             <AppText variant="titleSmall" color={isHidden ? 'onSurfaceVariant' : 'onSurface'}>
               {title}

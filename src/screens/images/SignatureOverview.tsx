@@ -12,6 +12,7 @@ import { NoticeCard } from '../../components/NoticeCard';
 import { OutlinedCard } from '../../components/OutlinedCard';
 import { PageExcerpt } from '../../components/pages/PageExcerpt';
 import { useCurrentResume } from '../../hooks/useCurrentResume';
+import { useIsLargeFontScale } from '../../hooks/useIsLargeFontScale';
 import { SPACING } from '../../theme/tokens';
 import { CardToolbar } from './CardToolbar';
 import { ImageTile } from './ImageTile';
@@ -22,8 +23,10 @@ import type { ImageSection } from './useImageSection';
 
 export function SignatureOverview({ section }: { section: ImageSection }): ReactNode {
   const resume = useCurrentResume();
-  const footer = (
-    <BottomActionBar>
+  // At large font scales the stacked buttons would cover a third of the screen, so they scroll.
+  const hasFooter = !useIsLargeFontScale();
+  const sourceButtons = (
+    <>
       <AppButton
         variant={section.imagePath ? 'tonal' : 'filled'}
         icon="draw"
@@ -32,13 +35,17 @@ export function SignatureOverview({ section }: { section: ImageSection }): React
         onPress={section.startDrawing}
       />
       <SourceButtons section={section} />
-    </BottomActionBar>
+    </>
   );
   return (
-    <Screen header={<AppHeader title="Signature" />} footer={footer}>
+    <Screen
+      header={<AppHeader title="Signature" />}
+      footer={hasFooter && <BottomActionBar>{sourceButtons}</BottomActionBar>}
+    >
       <ScreenScrollView>
         <NotPrintedNotice section={section} />
         <SignatureCard section={section} />
+        {!hasFooter && sourceButtons}
         <PageExcerpt resume={resume} sectionId="signature" />
         <NoticeCard
           tone="tip"

@@ -6,6 +6,7 @@ import { AppButton } from '../../components/controls/AppButton';
 import { PageFrame } from '../../components/pages/PageFrame';
 import { PageSkeleton } from '../../components/pages/PageSkeleton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeFontScale } from '../../hooks/useIsLargeFontScale';
 import { useThemeColors } from '../../theme/themes';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { describePdfFailure } from './describePdfFailure';
@@ -19,19 +20,22 @@ interface PdfErrorStateProps {
 export function PdfErrorState({ error, onRetry }: PdfErrorStateProps): ReactNode {
   const colors = useThemeColors();
   const backdrop = usePreviewBackdrop();
+  const hasIllustration = !useIsLargeFontScale();
   const message = describePdfFailure(error);
   useAnnouncement(message);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <View style={styles.illustration}>
-        <PageFrame width={160}>
-          <PageSkeleton />
-        </PageFrame>
-        <View style={[styles.badge, { backgroundColor: colors.error, borderColor: colors[backdrop] }]}>
-          <AppIcon name="exclamation-thick" color="onError" />
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          <PageFrame width={160}>
+            <PageSkeleton />
+          </PageFrame>
+          <View style={[styles.badge, { backgroundColor: colors.error, borderColor: colors[backdrop] }]}>
+            <AppIcon name="exclamation-thick" color="onError" />
+          </View>
         </View>
-      </View>
+      )}
       <AppText role="alert" variant="titleLarge" style={styles.centered}>
         {message}
       </AppText>

@@ -13,6 +13,9 @@ import { NoPhotoBadge } from './NoPhotoBadge';
 import { SelectionRing } from './SelectionRing';
 import { TemplateRadio } from './TemplateRadio';
 
+// At this scale the audience is as large as the capped name above it.
+const MAX_AUDIENCE_FONT_SCALE = 1.5;
+
 interface TemplateCardProps {
   template: Template;
   resume: Resume;
@@ -53,7 +56,7 @@ export function TemplateCard({ template, resume, isSample, isVisible, width, onS
         </AppText>
         {isSelected && <AppIcon name="check-circle" color="primary" />}
       </View>
-      <AppText variant="bodySmall" color="onSurfaceVariant">
+      <AppText variant="bodySmall" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_AUDIENCE_FONT_SCALE}>
         {template.audience}
       </AppText>
     </TemplateRadio>

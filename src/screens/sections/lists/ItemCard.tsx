@@ -1,10 +1,11 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { AppIconButton } from '../../../components/controls/AppIconButton';
 import { OpacityPressable } from '../../../components/controls/OpacityPressable';
 import { OutlinedCard } from '../../../components/OutlinedCard';
+import { useIsLargeFontScale } from '../../../hooks/useIsLargeFontScale';
 import { SPACING } from '../../../theme/tokens';
 import { TYPE_SCALE } from '../../../theme/typography';
 import type { ItemDetails } from './describeItems';
@@ -30,6 +31,7 @@ export function ItemCard({
   onPress,
   onOpenMenu,
 }: ItemCardProps): ReactNode {
+  const areControlsSideBySide = !useIsLargeFontScale();
   const textColor = isHidden ? 'onSurfaceVariant' : 'onSurface';
   return (
     <OutlinedCard style={styles.card}>
@@ -53,8 +55,10 @@ export function ItemCard({
         {period ? <PeriodText period={period} /> : null}
         {isHidden && <HiddenLabel />}
       </OpacityPressable>
-      <AppIconButton icon="dots-vertical" label={`Actions for ${title}`} onPress={onOpenMenu} />
-      {dragHandle}
+      <View style={areControlsSideBySide && styles.controlRow}>
+        <AppIconButton icon="dots-vertical" label={`Actions for ${title}`} onPress={onOpenMenu} />
+        {dragHandle}
+      </View>
     </OutlinedCard>
   );
 }
@@ -76,5 +80,6 @@ function PeriodText({ period }: { period: string }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   content: { flex: 1, gap: 3, paddingLeft: SPACING.lg, paddingVertical: 14 },
+  controlRow: { flexDirection: 'row' },
   present: { fontFamily: TYPE_SCALE.labelMedium.fontFamily },
 });
