@@ -66,7 +66,7 @@ export function AppButton({
           border && { borderWidth: 1, borderColor: colors[border] },
         ]}
       >
-        {isBusy && <ActivityIndicator size="small" color={colors[contentColor]} />}
+        {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[contentColor]} />}
         {icon && !isBusy && <AppIcon name={icon} size={20} color={contentColor} />}
         <AppText
           variant="labelLarge"

@@ -37,10 +37,14 @@ export function ImageTile({
         style,
       ]}
     >
-      {imagePath ? <StoredImage path={imagePath} contentFit="contain" style={styles.image} /> : children}
+      {imagePath ? (
+        <StoredImage aria-hidden path={imagePath} contentFit="contain" style={styles.image} />
+      ) : (
+        !isOpening && children
+      )}
       {isOpening && (
         <View style={[StyleSheet.absoluteFill, styles.centered, { backgroundColor: colors.scrim }]}>
-          <ActivityIndicator size="large" color={PAGE_COLORS.paper} />
+          <ActivityIndicator aria-hidden size="large" color={PAGE_COLORS.paper} />
         </View>
       )}
     </OpacityPressable>

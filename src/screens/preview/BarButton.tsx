@@ -28,7 +28,7 @@ export function BarButton({ icon, label, isDisabled, isBusy = false, onPress }: 
       style={styles.button}
     >
       {isBusy ? (
-        <ActivityIndicator color={colors[color]} style={styles.spinner} />
+        <ActivityIndicator aria-hidden color={colors[color]} style={styles.spinner} />
       ) : (
         <AppIcon name={icon} color={color} />
       )}

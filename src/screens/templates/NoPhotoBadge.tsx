@@ -9,7 +9,9 @@ import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
 export function NoPhotoBadge({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   return (
     <View style={[styles.badge, style]}>
-      <Icon source="account-off-outline" size={15} color={LIGHT_COLORS.inverseOnSurface} />
+      <View aria-hidden>
+        <Icon source="account-off-outline" size={15} color={LIGHT_COLORS.inverseOnSurface} />
+      </View>
       <AppText variant="labelMedium" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
         No photo
       </AppText>

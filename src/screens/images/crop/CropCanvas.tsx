@@ -42,7 +42,7 @@ export function CropCanvas({ image, rotationDegrees, height, ...cropProps }: Cro
           style={[styles.canvas, { height }]}
         >
           <View style={[styles.paper, imageStyle]}>
-            <Image source={{ uri: image.uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
+            <Image aria-hidden source={{ uri: image.uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
           </View>
           <CropFrame crop={liveCrop} shape={shape} origin={origin} scale={scale} />
         </View>
