@@ -11,6 +11,11 @@ const SUSPEND_LONG_TIMERS_SCRIPT = `{
     delayMs >= ${SLOW_MODE_DELAY_MS} ? 0 : setTimeout(callback, delayMs, ...args);
 }`;
 
+// To reveal a control, Playwright also scrolls clipped views such as the container of a sheet. A user cannot.
+const UNDO_CLIPPED_SCROLL_SCRIPT = `addEventListener('scroll', ({ target }) => {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') target.scrollTo(0, 0);
+}, { capture: true });`;
+
 /** Opens the preview as a touch screen, with the default seed data unless `options` replaces it. */
 export async function openApp(browser: Browser, options: PreviewOptions): Promise<AppDriver> {
   const page = await openPreview(browser, {
@@ -19,6 +24,7 @@ export async function openApp(browser: Browser, options: PreviewOptions): Promis
     ...options,
     async preparePage(newPage) {
       await newPage.addInitScript(SUSPEND_LONG_TIMERS_SCRIPT);
+      await newPage.addInitScript(UNDO_CLIPPED_SCROLL_SCRIPT);
       await options.preparePage?.(newPage);
     },
   });

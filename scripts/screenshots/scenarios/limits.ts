@@ -1,5 +1,14 @@
+import { range } from 'es-toolkit';
 import { createLargeLibrarySeedData, createMaximalSeedData } from '../../../dev/seed/seedPresets';
+import { MAX_COUNT } from '../../../src/domain/limits';
+import { addCustomSection } from '../../../src/domain/resume/sectionOperations';
 import type { Scenario } from '../scenario';
+import { SHOWCASE_RESUME } from '../showcaseResume';
+
+const RESUME_AT_SECTION_LIMIT = range(MAX_COUNT.customSections).reduce(
+  (resume, index) => addCustomSection(resume, `custom-${index}`, 'volunteering'),
+  SHOWCASE_RESUME,
+);
 
 export const LIMIT_SCENARIOS: Scenario[] = [
   {
@@ -35,6 +44,14 @@ export const LIMIT_SCENARIOS: Scenario[] = [
       await app.press('Email');
       await app.waitForText(/\d [KM]B/);
       await capture('email');
+    },
+  },
+  {
+    name: 'limits-sections',
+    preview: { route: '/resume/showcase', resumes: [RESUME_AT_SECTION_LIMIT] },
+    async run(app, capture) {
+      await app.scrollToText('to add another');
+      await capture('editor');
     },
   },
   {

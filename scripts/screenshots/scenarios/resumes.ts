@@ -49,6 +49,26 @@ export const RESUME_SCENARIOS: Scenario[] = [
   {
     name: 'not-found',
     preview: { route: '/resume/deleted' },
-    run: (_app, capture) => capture('resume'),
+    async run(app, capture) {
+      await capture('resume');
+      await app.page.goto('/letter/deleted');
+      await app.waitForText('Cover letter not found');
+      await capture('letter');
+      await app.page.goto('/unknown');
+      await app.waitForText('Nothing here');
+      await capture('route');
+    },
+  },
+  {
+    name: 'render-error',
+    // The file store stand-in calls this function while the photo renders.
+    preview: {
+      route: '/resume/showcase/photo',
+      preparePage: (page) => page.addInitScript('delete URL.createObjectURL'),
+    },
+    async run(app, capture) {
+      await app.waitForText('Something went wrong');
+      await capture('screen');
+    },
   },
 ];

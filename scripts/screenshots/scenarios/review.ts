@@ -1,5 +1,6 @@
 import type { Scenario } from '../scenario';
 import { BLANK_RESUME, JOB_AD } from '../seedData';
+import { SHOWCASE_RESUME } from '../showcaseResume';
 
 export const REVIEW_SCENARIOS: Scenario[] = [
   {
@@ -19,6 +20,18 @@ export const REVIEW_SCENARIOS: Scenario[] = [
       await capture('match');
       await app.press('Add OKRs to Skills');
       await capture('keyword-added');
+    },
+  },
+  {
+    name: 'review-hidden-skills',
+    preview: {
+      route: '/resume/showcase/review',
+      resumes: [{ ...SHOWCASE_RESUME, hiddenSections: ['skills'], jobDescription: JOB_AD }],
+    },
+    async run(app, capture) {
+      await capture('findings');
+      await app.press('Job match', 'radio');
+      await capture('match');
     },
   },
   {

@@ -1,5 +1,12 @@
+import typicalResume from '../../../dev/fixtures/typical.json';
 import { downloadFile } from '../../preview/fileTransfers';
 import type { Scenario } from '../scenario';
+
+const RESUME_WITH_IMPORT_NOTES = {
+  ...typicalResume,
+  basics: { ...typicalResume.basics, email: 'marisol at example.com', image: 'https://example.com/marisol.jpg' },
+  patents: [{ title: 'Bedside alarm' }],
+};
 
 export const SETTINGS_SCENARIOS: Scenario[] = [
   {
@@ -33,6 +40,7 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
       await capture('delete-all');
       await app.press('Delete all');
       await app.waitForText('No resumes yet');
+      await app.press('Settings', 'tab');
       await app.chooseFile('Import a file', backupFile);
       await app.waitForText('Backup from');
       await capture('import-summary');
@@ -42,7 +50,11 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
     name: 'import',
     preview: {},
     async run(app, capture) {
-      await app.chooseFile('Import', 'dev/fixtures/large.json');
+      await app.chooseFile('Import', {
+        name: 'resume.json',
+        mimeType: 'application/json',
+        buffer: Buffer.from(JSON.stringify(RESUME_WITH_IMPORT_NOTES)),
+      });
       await app.waitForText('In this file');
       await capture('summary');
       await app.scrollToText(/Not imported|Check after importing|Adjusted to fit/);
