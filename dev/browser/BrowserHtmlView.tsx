@@ -38,6 +38,7 @@ export function BrowserHtmlView({
         title="Document"
         data-testid="html-view"
         sandbox="allow-same-origin"
+        scrolling={isInteractive ? 'auto' : 'no'}
         srcDoc={initialHtml}
         onLoad={handleFrameLoad}
         style={{

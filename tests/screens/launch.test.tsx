@@ -27,10 +27,10 @@ describe('a failed read at launch', () => {
     expect(screen.queryByText('No resumes yet')).not.toBeOnTheScreen();
   });
 
-  it('opens the library on Retry', async () => {
+  it('opens the library on Try again', async () => {
     await renderWithFailingFirstRead();
 
-    await pressButton('Retry');
+    await pressButton('Try again');
 
     expect(screen.getByText('Sales CV')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { findKey } from 'es-toolkit';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 // This ScrollView, unlike React Native's, also scrolls inside a bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 import { Icon } from 'react-native-paper';
@@ -18,14 +18,22 @@ interface AccentSwatchesProps {
   onChange: (accentColor: string) => void;
 }
 
+/** Returns a width at which the edge of the row cuts a swatch in half, which shows that the row scrolls. */
+function getSwatchWidth(rowWidth: number): number {
+  const availableWidth = rowWidth - SPACING.md;
+  return availableWidth / (Math.round(availableWidth / MIN_TOUCH_TARGET) - 0.5);
+}
+
 /** A labelled, scrolling row of the accent palette. It has its own side padding, so give it the full width. */
 export function AccentSwatches({ label, value, onChange }: AccentSwatchesProps): ReactNode {
   const colors = useThemeColors();
   const scrollViewRef = useRef<ScrollView>(null);
+  const rowWidth = useWindowDimensions().width;
+  const swatchWidth = getSwatchWidth(rowWidth);
 
-  function scrollToSelection({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToSelection(): void {
     const selectedIndex = Object.values<string>(ACCENT_COLORS).indexOf(value);
-    const x = (selectedIndex + 1) * MIN_TOUCH_TARGET + 2 * SPACING.lg - nativeEvent.layout.width;
+    const x = SPACING.md + (selectedIndex + 1.5) * swatchWidth - rowWidth;
     if (x > 0) scrollViewRef.current?.scrollTo({ x, animated: false });
   }
 
@@ -58,9 +66,9 @@ export function AccentSwatches({ label, value, onChange }: AccentSwatchesProps):
               aria-label={colorName}
               aria-checked={isSelected}
               onPress={() => handleSelect(accentColor)}
-              style={styles.target}
+              style={[styles.target, { width: swatchWidth }]}
             >
-              <View style={[styles.ring, isSelected && { borderColor: colors.primary }]}>
+              <View aria-hidden style={[styles.ring, isSelected && { borderColor: colors.primary }]}>
                 <View style={[styles.swatch, { backgroundColor: accentColor, borderColor: colors.outline }]}>
                   {isSelected && <Icon source="check" size={20} color={PAGE_COLORS.paper} />}
                 </View>
@@ -81,8 +89,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.xl,
   },
-  swatches: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  target: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  swatches: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  target: { height: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   ring: { padding: 3, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.full },
   swatch: {
     width: 34,

@@ -29,7 +29,7 @@ export function AppChip({ label, onPress, icon, isSelected, accessibilityLabel =
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, colorStyle]}>
+      <View style={[styles.chip, (icon || isSelected) && styles.chipWithIcon, colorStyle]}>
         {isSelected && <AppIcon name="check" size={18} color="onSecondaryContainer" />}
         {icon && <AppIcon name={icon} size={18} color="primary" />}
         <AppText variant="labelLarge" color={isSelected ? 'onSecondaryContainer' : 'onSurface'} style={styles.label}>
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },
+  chipWithIcon: { gap: SPACING.xs, paddingLeft: SPACING.sm },
   label: { flexShrink: 1, fontSize: 14 },
 });

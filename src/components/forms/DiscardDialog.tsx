@@ -6,7 +6,7 @@ export function DiscardDialog({ onDiscard, onClose }: { onDiscard: () => void; o
     <ConfirmDialog
       icon="pencil-off-outline"
       title="Discard changes?"
-      message="What you changed here has not been saved."
+      message="Your changes have not been saved."
       cancelLabel="Keep editing"
       confirmLabel="Discard"
       onConfirm={onDiscard}

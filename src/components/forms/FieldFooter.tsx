@@ -18,7 +18,7 @@ export function FieldFooter({ errorMessage, helperText, counter }: FieldFooterPr
   return (
     <View style={styles.row}>
       {errorMessage ? (
-        <AppText role="alert" variant="labelMedium" color="error" style={styles.message}>
+        <AppText role="alert" variant="labelMedium" color="error" style={[styles.message, styles.error]}>
           {errorMessage}
         </AppText>
       ) : (
@@ -44,5 +44,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
   },
   message: { flex: 1 },
+  // Sets the error apart from the next field's label, which has the same weight.
+  error: { marginBottom: SPACING.xs },
   caption: { fontSize: 12, lineHeight: 16 },
 });

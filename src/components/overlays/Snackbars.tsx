@@ -45,7 +45,7 @@ function Snackbar({ text, action }: SnackbarMessage): ReactNode {
   return (
     <Animated.View
       entering={FadeIn.duration(150)}
-      style={[styles.snackbar, { backgroundColor: colors.inverseSurface }]}
+      style={[styles.snackbar, { backgroundColor: colors.inverseSurface, boxShadow: `0 2px 12px ${colors.shadow}` }]}
     >
       <AppText role="alert" color="inverseOnSurface" style={styles.text}>
         {text}

@@ -20,7 +20,7 @@ export function MessageCard({ form, resumePdf }: MessageCardProps): ReactNode {
         name="recipient"
         nextName="subject"
         label="To (optional)"
-        placeholder="careers@example.com"
+        placeholder="e.g. careers@example.com"
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}

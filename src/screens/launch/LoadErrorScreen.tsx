@@ -20,7 +20,7 @@ export function LoadErrorScreen({ isRetrying, onRetry }: LoadErrorScreenProps): 
         title="Could not open your resumes"
         text="This phone’s storage did not respond. Nothing was changed or deleted. If it happens again, restart your phone."
       >
-        <AppButton icon="refresh" label="Retry" isBusy={isRetrying} onPress={onRetry} />
+        <AppButton icon="refresh" label="Try again" isBusy={isRetrying} onPress={onRetry} />
       </EmptyState>
     </SafeAreaView>
   );

@@ -72,7 +72,7 @@ function LetterForm({ letter }: { letter: CoverLetter | undefined }): ReactNode 
           name="title"
           nextName="addressee"
           label="Title"
-          placeholder="Product roles"
+          placeholder="e.g. Sales roles"
           characterLimit={MAX_LENGTH.title}
         />
         <EqualColumns>

@@ -10,12 +10,12 @@ export const ADDRESSEE_FIELD_PROPS = {
   ...NAME_FIELD_PROPS,
   name: 'addressee',
   label: 'Addressee',
-  placeholder: 'Their name',
+  placeholder: 'e.g. Ms. Lee',
 } as const;
 
 export const COMPANY_FIELD_PROPS = {
   ...NAME_FIELD_PROPS,
   name: 'company',
   label: 'Company',
-  placeholder: 'Employer',
+  placeholder: 'e.g. Acme',
 } as const;

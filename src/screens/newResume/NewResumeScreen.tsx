@@ -75,7 +75,7 @@ export function NewResumeScreen(): ReactNode {
             name="title"
             label="Resume title"
             isRequired
-            placeholder="For example, Sales roles"
+            placeholder="e.g. Sales roles"
             helperText="Only you see this"
             characterLimit={MAX_LENGTH.title}
             isCounterAlwaysVisible

@@ -28,7 +28,7 @@ const TIP_BY_TOPIC: Record<TipTopic, { title: string; text: string }> = {
   hobbies: { title: 'Be specific', text: '“Trail running” starts a conversation. “Sports” does not.' },
   certifications: {
     title: 'Required licenses go first',
-    text: 'Add the number and expiry date if employers check them.',
+    text: 'Add the number and expiration date if employers check them.',
   },
   volunteering: { title: 'Treat it like a job', text: 'Say what you were responsible for and who it helped.' },
   publications: { title: 'Pick the most relevant', text: 'A few that fit the job say more than a full list.' },
