@@ -14,7 +14,7 @@ export function renderBullet(text: string, { isSplittable }: { isSplittable: boo
 
 function buildBulletBlocks(bullets: string[]): Block[] {
   return bullets.map((text, index) => ({
-    className: 'entry-bullet',
+    className: index === bullets.length - 1 ? 'entry-bullet last-bullet' : 'entry-bullet',
     gap: 'line',
     // A bullet moves to the next page whole, unless an import made it longer than the form allows.
     content: renderBullet(text, { isSplittable: text.length > MAX_LENGTH.detail }),
@@ -32,7 +32,7 @@ function renderEntry(entry: Entry, renderHeader: (entry: Entry) => Html): Html {
 export function buildEntryBlocks(entries: Entry[], renderHeader: (entry: Entry) => Html): Block[] {
   return entries.flatMap((entry): Block[] => [
     {
-      className: 'entry',
+      className: entry.bullets.length > 0 ? 'entry has-bullets' : 'entry',
       gap: 'entry',
       content: renderEntry(entry, renderHeader),
       keepWithNext: entry.bullets.length > 0,

@@ -1,6 +1,6 @@
 import { formatCalendarDate } from '../../domain/dates/calendarDate';
 import { formatMonthValue, getMonthValue, isMonthBefore } from '../../domain/dates/monthValue';
-import type { Period } from '../../domain/resume/itemSchemas';
+import type { CustomSectionPreset, Period } from '../../domain/resume/itemSchemas';
 import type { DateFormat } from '../../domain/settings';
 import { cleanText } from './cleanText';
 import type { Translation } from './translations/translation';
@@ -32,6 +32,18 @@ export function formatEducationPeriod(period: Period, context: FormatContext): s
   if (!isExpected) return formatPeriod(period, context);
   const end = `${context.translation.labels.expected} ${formatMonth(endMonth, context)}`;
   return joinRange(formatMonth(startMonth, context), end);
+}
+
+/** A bare date reads as the issue date, so an expiry alone is labelled. `current` means that there is no expiry. */
+function formatCertificationPeriod(period: Period, context: FormatContext): string {
+  const { startMonth, endMonth, current } = period;
+  if (current) return formatMonth(startMonth, context);
+  if (endMonth && !startMonth) return `${context.translation.labels.validUntil} ${formatMonth(endMonth, context)}`;
+  return formatPeriod(period, context);
+}
+
+export function formatCustomEntryPeriod(period: Period, preset: CustomSectionPreset, context: FormatContext): string {
+  return preset === 'certifications' ? formatCertificationPeriod(period, context) : formatPeriod(period, context);
 }
 
 export function formatDocumentDate(calendarDate: string | null, { datePattern, locale }: Translation): string {

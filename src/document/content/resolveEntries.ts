@@ -1,10 +1,22 @@
-import type { CustomEntry, Education, Experience, Project } from '../../domain/resume/itemSchemas';
+import { compact } from 'es-toolkit';
+import type { CustomEntry, CustomSectionPreset, Education, Experience, Project } from '../../domain/resume/itemSchemas';
+import { hasBulletMarker, splitBullets } from '../../domain/text/splitBullets';
 import { cleanText } from './cleanText';
-import { formatEducationPeriod, formatPeriod, type FormatContext } from './formatDates';
+import { formatCustomEntryPeriod, formatEducationPeriod, formatPeriod, type FormatContext } from './formatDates';
 import { resolveOptionalWebLink } from './resolveLinks';
 import type { Entry } from './resumeContent';
 
 const EMPTY_ENTRY: Entry = { title: '', subtitle: '', period: '', note: '', link: null, description: '', bullets: [] };
+
+/** A list that ends a description prints like the bullets of a job. */
+function resolveDescription(storedText: string): Pick<Entry, 'description' | 'bullets'> {
+  const description = cleanText(storedText);
+  const lines = description.split('\n');
+  const listIndex = lines.findIndex(hasBulletMarker);
+  const listLines = compact(lines.slice(listIndex));
+  if (listIndex === -1 || !listLines.every(hasBulletMarker)) return { description, bullets: [] };
+  return { description: lines.slice(0, listIndex).join('\n').trim(), bullets: listLines.flatMap(splitBullets) };
+}
 
 export function resolveExperience(experience: Experience, context: FormatContext): Entry {
   return {
@@ -35,17 +47,17 @@ export function resolveProject(project: Project): Entry {
     subtitle: cleanText(project.role),
     note: cleanText(project.tech),
     link: resolveOptionalWebLink(project.link),
-    description: cleanText(project.description),
+    ...resolveDescription(project.description),
   };
 }
 
-export function resolveCustomEntry(entry: CustomEntry, context: FormatContext): Entry {
+export function resolveCustomEntry(entry: CustomEntry, preset: CustomSectionPreset, context: FormatContext): Entry {
   return {
     ...EMPTY_ENTRY,
     title: cleanText(entry.title),
     subtitle: cleanText(entry.subtitle),
-    period: formatPeriod(entry, context),
+    period: formatCustomEntryPeriod(entry, preset, context),
     link: resolveOptionalWebLink(entry.link),
-    description: cleanText(entry.description),
+    ...resolveDescription(entry.description),
   };
 }

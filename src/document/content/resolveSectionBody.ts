@@ -1,5 +1,6 @@
 import type { ListItem, Skill } from '../../domain/resume/itemSchemas';
 import type { Personal, Resume } from '../../domain/resume/resumeSchema';
+import { findCustomSection } from '../../domain/resume/sectionContent';
 import type { MovableSectionId } from '../../domain/resume/sectionIds';
 import { cleanText } from './cleanText';
 import { formatDocumentDate, type FormatContext } from './formatDates';
@@ -95,8 +96,9 @@ export function resolveSectionBody(
     case 'signature':
       return resolveSignature(resume.personal);
     default: {
-      const entries = resume.customSections.find(({ id }) => id === sectionId)?.entries ?? [];
-      return resolveEntries(entries, (entry) => resolveCustomEntry(entry, context));
+      const section = findCustomSection(resume, sectionId);
+      if (!section) return null;
+      return resolveEntries(section.entries, (entry) => resolveCustomEntry(entry, section.preset, context));
     }
   }
 }

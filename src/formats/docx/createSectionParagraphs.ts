@@ -61,14 +61,12 @@ function createSkillGroup({ name, skills }: SkillGroup): Paragraph {
   return createParagraph(label + skillList, { style: STYLE_IDS.body, children });
 }
 
-/** Creates a paragraph for each line of `text`. A line that starts with "• " becomes a real bullet. */
+/** Creates a paragraph for each line of `text`. */
 function createProse(text: string): Paragraph[] {
   return text
     .split('\n')
     .filter((line) => line.trim() !== '')
-    .map((line) =>
-      line.startsWith('• ') ? createBullet(line.slice(2)) : createParagraph(line, { style: STYLE_IDS.body }),
-    );
+    .map((line) => createParagraph(line, { style: STYLE_IDS.body }));
 }
 
 function createBullet(text: string): Paragraph {

@@ -28,6 +28,7 @@ export const english: Translation = {
     coverLetter: 'Cover letter',
     present: 'Present',
     expected: 'Expected',
+    validUntil: 'Valid until',
     personalDetails: 'Personal details',
     dateOfBirth: 'Date of birth',
     dateOfBirthPrefix: 'Born',

@@ -28,6 +28,7 @@ export const french: Translation = {
     coverLetter: 'Lettre de motivation',
     present: 'aujourd’hui',
     expected: 'Prévu en',
+    validUntil: 'Valable jusqu’en',
     personalDetails: 'Informations personnelles',
     dateOfBirth: 'Date de naissance',
     dateOfBirthPrefix: 'Date de naissance :',

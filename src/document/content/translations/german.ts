@@ -33,6 +33,7 @@ export const german: Translation = {
     coverLetter: 'Anschreiben',
     present: 'heute',
     expected: 'Voraussichtlich',
+    validUntil: 'Gültig bis',
     personalDetails: 'Persönliche Daten',
     dateOfBirth: 'Geburtsdatum',
     dateOfBirthPrefix: 'Geboren am',

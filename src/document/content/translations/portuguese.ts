@@ -28,6 +28,7 @@ export const portuguese: Translation = {
     coverLetter: 'Carta de apresentação',
     present: 'presente',
     expected: 'Previsto para',
+    validUntil: 'Válido até',
     personalDetails: 'Dados pessoais',
     dateOfBirth: 'Data de nascimento',
     dateOfBirthPrefix: 'Data de nascimento:',

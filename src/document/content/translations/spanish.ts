@@ -28,6 +28,7 @@ export const spanish: Translation = {
     coverLetter: 'Carta de presentación',
     present: 'actualidad',
     expected: 'Previsto para',
+    validUntil: 'Válido hasta',
     personalDetails: 'Datos personales',
     dateOfBirth: 'Fecha de nacimiento',
     dateOfBirthPrefix: 'Fecha de nacimiento:',

@@ -16,6 +16,7 @@ export interface Translation {
     coverLetter: string;
     present: string;
     expected: string;
+    validUntil: string;
     personalDetails: string;
     dateOfBirth: string;
     dateOfBirthPrefix: string;

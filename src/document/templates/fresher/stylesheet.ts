@@ -101,7 +101,12 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     text-align: right;
   }
 
-  .entry.topic-projects .block-content {
+  .entry-bullet.topic-projects {
+    --gap: 0px;
+  }
+
+  .entry.topic-projects .block-content,
+  .entry-bullet.topic-projects .block-content {
     padding-left: calc(3mm - 2px);
     border-left: 2px solid var(--accent-border);
   }

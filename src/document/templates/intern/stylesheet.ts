@@ -132,6 +132,28 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
     border-radius: 3.5mm;
   }
 
+  .entry.has-bullets.topic-projects .block-content {
+    padding-bottom: 0;
+    border-bottom: 0;
+    border-radius: 3.5mm 3.5mm 0 0;
+  }
+
+  .entry-bullet.topic-projects {
+    --gap: 0px;
+  }
+
+  .entry-bullet.topic-projects .block-content {
+    padding: 1px 4mm 0;
+    border: solid var(--accent-border);
+    border-width: 0 1px;
+  }
+
+  .last-bullet.topic-projects .block-content {
+    padding-bottom: 7px;
+    border-bottom-width: 1px;
+    border-radius: 0 0 3.5mm 3.5mm;
+  }
+
   .topic-projects .subtitle {
     color: var(--accent);
   }

@@ -45,5 +45,10 @@ function CustomSectionList({ sectionId }: { sectionId: string }): ReactNode {
   // A section that is deleted from its own menu stays rendered until the screen has closed.
   const [customSection] = useState(() => findCustomSection(resume, sectionId));
   if (!customSection) return <SectionNotFoundScreen />;
-  return <CardList section={createCustomListSection(customSection)} describeItem={describeCustomEntry} />;
+  return (
+    <CardList
+      section={createCustomListSection(customSection)}
+      describeItem={(entry, context) => describeCustomEntry(entry, customSection.preset, context)}
+    />
+  );
 }

@@ -1,9 +1,15 @@
 import { upperFirst } from 'es-toolkit';
-import { formatEducationPeriod, formatPeriod, type FormatContext } from '../../../document/content/formatDates';
+import {
+  formatCustomEntryPeriod,
+  formatEducationPeriod,
+  formatPeriod,
+  type FormatContext,
+} from '../../../document/content/formatDates';
 import { formatCount } from '../../../domain/formatCount';
 import type {
   Achievement,
   CustomEntry,
+  CustomSectionPreset,
   Education,
   Experience,
   Language,
@@ -42,6 +48,10 @@ export function describeLanguage({ proficiency }: Language): ItemDetails {
   return { note: proficiency && upperFirst(proficiency) };
 }
 
-export function describeCustomEntry(entry: CustomEntry, context: FormatContext): ItemDetails {
-  return { subtitle: entry.subtitle, period: formatPeriod(entry, context) };
+export function describeCustomEntry(
+  entry: CustomEntry,
+  preset: CustomSectionPreset,
+  context: FormatContext,
+): ItemDetails {
+  return { subtitle: entry.subtitle, period: formatCustomEntryPeriod(entry, preset, context) };
 }
