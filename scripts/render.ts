@@ -11,7 +11,7 @@ import { createChromiumLayoutEngine } from './chromium/createChromiumLayoutEngin
 import { createChromiumPrinter } from './chromium/createChromiumPrinter';
 import { launchChromium } from './chromium/launchChromium';
 import { createLayoutServices } from './render/createLayoutServices';
-import { parseRenderOptions, type RenderOptions } from './render/parseRenderOptions';
+import { parseRenderOptions, USAGE, type RenderOptions } from './render/parseRenderOptions';
 import { readRenderInput, SAMPLE_INPUT, type RenderInput } from './render/readRenderInput';
 
 async function writePdfs(input: RenderInput, options: RenderOptions, settings: Settings): Promise<void> {
@@ -34,6 +34,7 @@ async function writePdfs(input: RenderInput, options: RenderOptions, settings: S
 }
 
 async function renderFiles(args: string[]): Promise<void> {
+  if (args.includes('--help')) return console.log(`Usage: ${USAGE}`);
   const options = parseRenderOptions(args);
   const settings = { ...createDefaultSettings(null), paperSize: options.paperSize };
   const input = options.inputPath === undefined ? SAMPLE_INPUT : readRenderInput(options.inputPath, settings);

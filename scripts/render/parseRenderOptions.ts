@@ -4,7 +4,7 @@ import type { Template } from '../../src/document/templates/template';
 import { settingsSchema, type PaperSize } from '../../src/domain/settings';
 
 const FORMATS = ['pdf', 'docx', 'txt'] as const;
-const USAGE =
+export const USAGE =
   'npm run render -- [input.json] --output-dir <directory> [--template <id>] [--paper A4|Letter] [--format pdf|docx|txt]';
 
 export interface RenderOptions {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { SAMPLE_IMAGE_BASE64_BY_PATH } from '../../dev/samples/sampleImages';
 import { createSampleResume } from '../../dev/samples/sampleResumes';
@@ -67,6 +67,7 @@ function readJsonResume(json: unknown, settings: Settings): RenderInput {
 /** Reads JSON Resume, or a stored resume whose image paths are relative to the directory of `inputPath`. */
 export function readRenderInput(inputPath: string, settings: Settings): RenderInput {
   if (!existsSync(inputPath)) throw new Error(`Input file ${inputPath} does not exist`);
+  if (statSync(inputPath).isDirectory()) throw new Error(`Input ${inputPath} is a directory; expected a JSON file`);
   const json = parseJsonFile(readFileSync(inputPath));
   return isStoredDocument(json)
     ? readStoredResume(parseResumeDocument(json), path.dirname(inputPath), settings)

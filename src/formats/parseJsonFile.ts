@@ -30,7 +30,7 @@ function decodeUtf8(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
-    throw new ImportError('This file is not UTF-8 text. Choose a JSON Resume file that is saved as UTF-8.', {
+    throw new ImportError('This file is not a resume, or its text is not UTF-8. Choose a JSON Resume file.', {
       cause: error,
     });
   }
