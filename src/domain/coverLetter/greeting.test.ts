@@ -36,6 +36,18 @@ describe('applyGreeting', () => {
     expect(addressLetter('Dear Ms Ito,\n\nText', 'Mr Chen', 'Ms Yui Ito')).toBe('Dear Mr Chen,\n\nText');
   });
 
+  it('replaces the whole name when the saved addressee is only its start', () => {
+    expect(addressLetter('Dear Christopher,\n\nText', 'Mr Chen', 'Chris')).toBe('Dear Mr Chen,\n\nText');
+  });
+
+  it('keeps a greeting that only starts like the generic addressee', () => {
+    expect(addressLetter('Dear Hiring Managers,\n\nText', 'Mr Chen')).toBe('Dear Hiring Managers,\n\nText');
+  });
+
+  it('replaces the saved addressee in a script without spaces', () => {
+    expect(addressLetter('尊敬的王经理：\n\n正文', '李经理', '王经理')).toBe('尊敬的李经理：\n\n正文');
+  });
+
   it('stops greeting a saved addressee that was cleared', () => {
     expect(addressLetter('Dear Ms Ito,\n\nText', '', 'Ms Ito')).toBe('Dear Hiring Manager,\n\nText');
   });

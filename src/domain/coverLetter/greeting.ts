@@ -5,13 +5,22 @@ export const GENERIC_ADDRESSEE = 'Hiring Manager';
 const GREETING_LINE_PATTERN = /^.{1,60}[,:，：،](?=\n)/;
 const ENGLISH_GREETING_PATTERN = /^(?:dear|hello|hi|to whom)\b[^,:!\n]*[,:!]?/i;
 const DEAR_NAME_PATTERN = /^dear ([^,:!]{1,40})[,:!]$/i;
+// Scripts without letter case, such as Chinese, put no space around a name.
+const CASED_LETTER_PATTERN = /[\p{Lu}\p{Ll}]/u;
 
 function findGreeting(body: string): string {
   return (GREETING_LINE_PATTERN.exec(body) ?? ENGLISH_GREETING_PATTERN.exec(body))?.[0] ?? '';
 }
 
+/** False when `name` is only part of a word, as "Chris" is in "Dear Christopher,". */
+function includesWholeName(greeting: string, name: string): boolean {
+  const nameIndex = greeting.lastIndexOf(name);
+  const adjacentCharacters = greeting.charAt(nameIndex - 1) + greeting.charAt(nameIndex + name.length);
+  return nameIndex !== -1 && !CASED_LETTER_PATTERN.test(adjacentCharacters);
+}
+
 function findGreetedName(greeting: string, savedAddressee: string): string | undefined {
-  const knownName = [savedAddressee, GENERIC_ADDRESSEE].find((name) => name && greeting.includes(name));
+  const knownName = [savedAddressee, GENERIC_ADDRESSEE].find((name) => name && includesWholeName(greeting, name));
   // A letter to "Ms Helen Thornbury" may greet her as "Ms Thornbury".
   return knownName ?? (savedAddressee ? DEAR_NAME_PATTERN.exec(greeting)?.[1] : undefined);
 }
