@@ -1,6 +1,6 @@
-import { intersection, union, uniq } from 'es-toolkit';
+import { union, uniq } from 'es-toolkit';
 import type { Resume } from '../../domain/resume/resumeSchema';
-import { MOVABLE_SECTION_KEYS } from '../../domain/resume/sectionIds';
+import { type CustomSectionId, isCustomSectionId, MOVABLE_SECTION_KEYS } from '../../domain/resume/sectionIds';
 
 /** Whether `id` can be used in a route, a storage key, a file name and as an object key. */
 export function isValidId(id: string): boolean {
@@ -26,6 +26,16 @@ export function repairResumeIds(resume: Resume): Resume {
     entries: repairItemIds(section.entries),
   }));
   const sectionIds = [...MOVABLE_SECTION_KEYS, ...customSections.map(({ id }) => id)];
+
+  /** Returns the ID that each section with `sectionId` has after the repair. */
+  function getRepairedIds<Id extends string>(sectionId: Id): (Id | CustomSectionId)[] {
+    if (!isCustomSectionId(sectionId)) return [sectionId];
+    return customSections.flatMap(({ id }, index) => (resume.customSections[index]?.id === sectionId ? [id] : []));
+  }
+
+  const headingEntries = Object.entries(resume.headingBySectionId).flatMap(([sectionId, heading]) =>
+    getRepairedIds(sectionId).map((repairedId) => [repairedId, heading]),
+  );
   return {
     ...resume,
     experience: repairItemIds(resume.experience),
@@ -36,6 +46,8 @@ export function repairResumeIds(resume: Resume): Resume {
     languages: repairItemIds(resume.languages),
     hobbies: repairItemIds(resume.hobbies),
     customSections,
-    sectionOrder: union(intersection(resume.sectionOrder, sectionIds), sectionIds),
+    sectionOrder: union(resume.sectionOrder.flatMap(getRepairedIds), sectionIds),
+    hiddenSections: resume.hiddenSections.flatMap(getRepairedIds),
+    headingBySectionId: Object.fromEntries(headingEntries),
   };
 }
