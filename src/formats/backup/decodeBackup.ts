@@ -1,6 +1,7 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { sum } from 'es-toolkit';
 import { strFromU8 } from 'fflate';
+import { hasNewerSchemaVersion } from '../../domain/schemaVersion';
 import { ImportError } from '../ImportError';
 import {
   CHECKSUMS_ENTRY_NAME,
@@ -11,7 +12,6 @@ import {
   MAX_BACKUP_MEGABYTES,
   type Backup,
 } from './backupSchema';
-import { hasNewerSchemaVersion } from './versionedJson';
 import { extractZipEntries, listZipEntries } from './zipArchive';
 
 type ContentByName = Map<string, Uint8Array>;

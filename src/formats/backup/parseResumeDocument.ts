@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { resumeSchema, type Resume } from '../../domain/resume/resumeSchema';
+import { hasNewerSchemaVersion } from '../../domain/schemaVersion';
 import { ImportError } from '../ImportError';
-import { hasNewerSchemaVersion } from './versionedJson';
 
 const storedDocumentSchema = z.object({ schemaVersion: z.number(), basics: z.undefined().optional() });
 

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { coverLetterSchema } from '../../domain/coverLetter/coverLetterSchema';
 import { resumeSchema } from '../../domain/resume/resumeSchema';
-import { SCHEMA_VERSION } from '../../domain/schemaVersion';
+import { hasNewerSchemaVersion, SCHEMA_VERSION } from '../../domain/schemaVersion';
 import { settingsSchema } from '../../domain/settings';
-import { hasNewerSchemaVersion, parseJson } from '../../formats/backup/versionedJson';
 import { removeUnsafeImagePaths } from './imagePaths';
 import type { Library } from './library';
 import { DRAFT_KEY_PREFIX, RESUME_KEY_PREFIX } from './storageKeys';
@@ -12,6 +11,17 @@ const versionedSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION) });
 const exportCountDocumentSchema = versionedSchema.extend({ exportCount: z.int().min(0) });
 const draftDocumentSchema = versionedSchema.extend({ values: z.record(z.string(), z.unknown()) });
 const coverLettersDocumentSchema = versionedSchema.extend({ coverLetters: z.array(coverLetterSchema) });
+
+/** Returns `undefined` when `text` is not valid JSON. */
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    // Hermes reports excessive nesting as a RangeError.
+    if (error instanceof SyntaxError || error instanceof RangeError) return undefined;
+    throw error;
+  }
+}
 
 /** Returns the part of the library that `content` holds, or `undefined` when it is not valid under `key`. */
 export function parseDocument(key: string, content: string): Partial<Library> | undefined {
