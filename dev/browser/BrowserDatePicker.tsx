@@ -1,10 +1,8 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
+import { getCalendarDate } from '../../src/domain/dates/calendarDate';
 import type { DatePickerProps } from '../../src/services/interfaces/views';
 import { SystemDialog } from './SystemDialog';
-
-const INPUT_FORMAT = 'yyyy-MM-dd';
 
 export function BrowserDatePicker({
   title,
@@ -13,7 +11,7 @@ export function BrowserDatePicker({
   onConfirm,
   onDismiss,
 }: DatePickerProps): ReactElement {
-  const [value, setValue] = useState(format(initialDate, INPUT_FORMAT));
+  const [value, setValue] = useState(getCalendarDate(initialDate));
 
   function handleClose(returnValue: string): void {
     if (returnValue === 'confirm') onConfirm(parseISO(value));
@@ -26,7 +24,7 @@ export function BrowserDatePicker({
         type="date"
         aria-label="Date"
         required
-        max={maximumDate ? format(maximumDate, INPUT_FORMAT) : '9999-12-31'}
+        max={maximumDate ? getCalendarDate(maximumDate) : '9999-12-31'}
         value={value}
         onChange={(event) => setValue(event.target.value)}
       />

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import type { StorageServices } from '../../src/services/storage/documentStorage';
 import { SEED_PRESETS } from '../seed/seedPresets';
-import { type SeedData, type SeedTarget, writeSeedData } from '../seed/writeSeedData';
+import { type SeedData, writeSeedData } from '../seed/writeSeedData';
 import { type StandInModes, standInModesSchema } from '../standInModes';
 import { localStorageMap } from './localStorageMap';
 import { loadModes, saveModes } from './previewStorage';
@@ -20,7 +21,7 @@ const MODE_LABELS: Record<keyof StandInModes, string> = {
 };
 
 interface DevPanelProps {
-  services: SeedTarget;
+  services: StorageServices;
   isInitiallyOpen?: boolean;
   onModesChange: () => void;
 }

@@ -2,7 +2,7 @@ import type { CoverLetter } from '../../src/domain/coverLetter/coverLetterSchema
 import type { Resume } from '../../src/domain/resume/resumeSchema';
 import { SCHEMA_VERSION } from '../../src/domain/schemaVersion';
 import type { Settings } from '../../src/domain/settings';
-import type { Services } from '../../src/services/Services';
+import type { StorageServices } from '../../src/services/storage/documentStorage';
 import { RESUME_KEY_PREFIX } from '../../src/services/storage/storageKeys';
 import { decodeBase64 } from '../base64';
 
@@ -15,10 +15,11 @@ export interface SeedData {
   imageBase64ByPath?: Record<string, string>;
 }
 
-export type SeedTarget = Pick<Services, 'keyValueStore' | 'documentFiles'>;
-
 /** Writes `seedData` in the stored format. The app reads it on its next launch. */
-export async function writeSeedData({ keyValueStore, documentFiles }: SeedTarget, seedData: SeedData): Promise<void> {
+export async function writeSeedData(
+  { keyValueStore, documentFiles }: StorageServices,
+  seedData: SeedData,
+): Promise<void> {
   const { resumes = [], coverLetters, settings, imageBase64ByPath = {} } = seedData;
   const writeDocument = (key: string, value: object): Promise<void> =>
     keyValueStore.setItem(key, JSON.stringify(value));

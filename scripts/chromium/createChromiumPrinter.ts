@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import type { Browser } from 'playwright-core';
 import type { PrintRequest } from '../../src/services/interfaces/printing';
 
@@ -13,20 +13,15 @@ export interface ChromiumPrinter {
 export async function createChromiumPrinter(browser: Browser): Promise<ChromiumPrinter> {
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
   await page.route('**/*', (route) => route.abort());
-  const mutex = new Mutex();
-  return {
-    async printPdf({ html, widthPt, heightPt }) {
-      await mutex.acquire();
-      try {
-        await page.setContent(html);
-        return await page.pdf({
-          width: `${widthPt / POINTS_PER_INCH}in`,
-          height: `${heightPt / POINTS_PER_INCH}in`,
-          printBackground: true,
-        });
-      } finally {
-        mutex.release();
-      }
-    },
-  };
+
+  async function printPdf({ html, widthPt, heightPt }: PrintRequest): Promise<Buffer> {
+    await page.setContent(html);
+    return page.pdf({
+      width: `${widthPt / POINTS_PER_INCH}in`,
+      height: `${heightPt / POINTS_PER_INCH}in`,
+      printBackground: true,
+    });
+  }
+
+  return { printPdf: limitAsync(printPdf, 1) };
 }

@@ -1,4 +1,5 @@
 import type { Resume } from '../../domain/resume/resumeSchema';
+import { findCustomSection } from '../../domain/resume/sectionContent';
 import { isCustomSectionId, type MovableSectionId } from '../../domain/resume/sectionIds';
 import { cleanText } from './cleanText';
 import { getTranslation } from './getTranslation';
@@ -6,7 +7,7 @@ import type { SectionTopic } from './resumeContent';
 
 export function getSectionTopic(resume: Resume, sectionId: MovableSectionId): SectionTopic {
   if (!isCustomSectionId(sectionId)) return sectionId;
-  return resume.customSections.find(({ id }) => id === sectionId)?.preset ?? 'custom';
+  return findCustomSection(resume, sectionId)?.preset ?? 'custom';
 }
 
 /** Returns the heading of `sectionId` in the resume's document language, ignoring a rename. */

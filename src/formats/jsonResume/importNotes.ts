@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 /** One line of the summary that the user reads before saving an imported resume. */
 export interface ImportNote {
   /**
@@ -20,7 +22,7 @@ export function quoteText(text: string): string {
 
 /** Joins the distinct `names` with commas, and counts the remainder of a long list. */
 export function formatNameList(names: string[]): string {
-  const distinctNames = [...new Set(names)];
+  const distinctNames = uniq(names);
   const listedNames = distinctNames.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
   const remainingCount = distinctNames.length - MAX_LISTED_NAME_COUNT;
   return remainingCount > 0 ? `${listedNames} and ${remainingCount} more` : listedNames;

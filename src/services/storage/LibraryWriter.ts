@@ -1,4 +1,4 @@
-import { difference, Mutex, partition } from 'es-toolkit';
+import { difference, limitAsync, partition } from 'es-toolkit';
 import { deleteImages } from '../images/imageFiles';
 import { diffLibraries, type DroppedImage } from './diffLibraries';
 import {
@@ -24,7 +24,7 @@ type PendingWrite = [key: string, document: object | null];
 
 /** Brings storage up to date with the library in memory. Its operations run one at a time, in call order. */
 export class LibraryWriter {
-  private readonly mutex = new Mutex();
+  private readonly runExclusively = limitAsync((operation: () => Promise<void>) => operation(), 1);
   private readonly pendingDocumentByKey = new Map<string, object | null>();
   private droppedImages: DroppedImage[] = [];
   private queuedLibrary: Library;
@@ -74,7 +74,7 @@ export class LibraryWriter {
   /** Makes each readable document and its recovery copy equal again. */
   async repairDocuments(signal: AbortSignal): Promise<void> {
     const errors: unknown[] = [];
-    // The mutex is taken per key, so that a write of the user waits for one repair at most.
+    // Each key is its own operation, so that a write of the user waits for one repair at most.
     for (const key of await listDocumentKeys(this.services)) {
       if (signal.aborted) break;
       await this.runExclusively(() => repairDocument(this.services, key)).catch((error) => errors.push(error));
@@ -102,15 +102,6 @@ export class LibraryWriter {
       this.discardPendingWrites();
       await documentFiles.deletePath(IMAGES_DIRECTORY);
     });
-  }
-
-  private async runExclusively(operation: () => Promise<void>): Promise<void> {
-    await this.mutex.acquire();
-    try {
-      await operation();
-    } finally {
-      this.mutex.release();
-    }
   }
 
   private async performWrites(writes: PendingWrite[]): Promise<void> {

@@ -13,11 +13,12 @@ interface LoadedDocument {
 }
 
 async function readDocument(key: string, contentPromise: Promise<string | null>): Promise<LoadedDocument> {
-  const [result] = await Promise.allSettled([contentPromise]);
-  if (result.status === 'rejected') {
+  let content: string | null;
+  try {
+    content = await contentPromise;
+  } catch {
     return { unreadableDocument: { key, reason: 'readFailed', content: null, isRecovered: false } };
   }
-  const content = result.value;
   if (content === null) return {};
   const libraryPart = parseDocument(key, content);
   if (libraryPart) return { libraryPart };

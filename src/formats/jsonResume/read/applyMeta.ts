@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { resumeSchema, type Resume } from '../../../domain/resume/resumeSchema';
 import { MOVABLE_SECTION_KEYS, type MovableSectionId } from '../../../domain/resume/sectionIds';
 import { presentationSchema, type Presentation } from '../presentationSchema';
@@ -39,7 +40,7 @@ function applyPresentation(resume: Resume, presentation: Presentation, keyedSect
     ...resume,
     ...resumeFields,
     // A file edited since its export can repeat a key or lack one; every section must appear exactly once.
-    sectionOrder: [...new Set([...knownSections.map(({ id }) => id), ...resume.sectionOrder])],
+    sectionOrder: uniq([...knownSections.map(({ id }) => id), ...resume.sectionOrder]),
     headingBySectionId: Object.fromEntries(
       knownSections.flatMap(({ id, heading }) => (heading ? [[id, heading]] : [])),
     ),

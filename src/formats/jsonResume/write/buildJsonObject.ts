@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { omitBy, partition } from 'es-toolkit';
 import { isEmptyValue, type JsonObject } from '../jsonValues';
 
 const DATE_PATTERN = /^[12]\d{3}(?:-(?:0[1-9]|1[0-2]))?$/;
@@ -22,14 +22,10 @@ const PATTERN_BY_KEY: Record<string, RegExp> = {
  */
 export function buildJsonObject(fields: JsonObject, customFields: JsonObject = {}): JsonObject {
   const [validEntries, invalidEntries] = partition(Object.entries(fields), isValidField);
-  const custom = omitEmptyFields({ ...Object.fromEntries(invalidEntries), ...customFields });
-  return omitEmptyFields({ ...Object.fromEntries(validEntries), custom });
+  const custom = omitBy({ ...Object.fromEntries(invalidEntries), ...customFields }, isEmptyValue);
+  return omitBy({ ...Object.fromEntries(validEntries), custom }, isEmptyValue);
 }
 
 function isValidField([key, value]: [string, unknown]): boolean {
   return PATTERN_BY_KEY[key]?.test(String(value)) ?? true;
-}
-
-function omitEmptyFields(fields: JsonObject): JsonObject {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => !isEmptyValue(value)));
 }
