@@ -23,7 +23,7 @@ function getItemField<FieldName extends string>(
 }
 
 /** Lists the fields that describe one person. A role, degree, skill or hobby can be true of the user too. */
-function listPersonalFields(resume: Resume): FieldGroup[] {
+function listIdentifyingFields(resume: Resume): FieldGroup[] {
   const objectiveTarget: FixTarget = { kind: 'section', sectionId: 'objective', fieldName: 'objective' };
   return [
     { label: 'Objective', fields: [{ text: resume.personal.objective, target: objectiveTarget }] },
@@ -54,7 +54,7 @@ export function listExampleTexts(examples: unknown): string[] {
 
 /** Reports each item once, at its first field whose text is in `exampleTexts`. */
 export function findExampleText(resume: Resume, exampleTexts: ReadonlySet<string>): Finding[] {
-  return listPersonalFields(resume).flatMap(({ label, fields }) => {
+  return listIdentifyingFields(resume).flatMap(({ label, fields }) => {
     const field = fields.find(({ text }) => exampleTexts.has(text));
     if (!field) return [];
     return { title: 'Make it your own', message: `${label} still has example text.`, target: field.target };

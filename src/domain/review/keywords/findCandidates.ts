@@ -12,7 +12,7 @@ const GROUP_NOUNS = new Set(['team', 'department', 'staff', 'colleague', 'compan
 const COLLABORATION_PATTERN = /\b(?:work|partner|collaborat|liais|coordinat)\w* (?:\w+ly )?(?:with|alongside|across) /i;
 
 /** Whether `candidate` is negated, as in "no cold calling", or names a department, as in "work with Payroll". */
-function isPassingMention(candidate: Candidate, tokens: AdToken[], sentence: Sentence): boolean {
+function isNegatedOrDepartment(candidate: Candidate, tokens: AdToken[], sentence: Sentence): boolean {
   const nextToken = tokens[candidate.endIndex];
   if (tokens[candidate.startIndex - 1]?.word === 'no') return true;
   if (candidate.evidence === 'knownTerm' && /^[A-Z.]/.test(candidate.text)) return false;
@@ -50,5 +50,5 @@ export function findCandidates(sentence: Sentence, language: AdLanguage): Candid
     ...names,
     ...findUnknownPhrases(tokens, knownSpans, sentence),
     ...generalTerms,
-  ]).filter((candidate) => !isPassingMention(candidate, tokens, sentence));
+  ]).filter((candidate) => !isNegatedOrDepartment(candidate, tokens, sentence));
 }

@@ -26,12 +26,12 @@ const LIKELY_PATTERNS = [
   new RegExp(String.raw`^\s*.{3,80}\r?\n\s*(${NAME})(?:, | [|·•–—-] |\r?\n)`, 'g'),
 ];
 
-function findNames(adText: string, patterns: RegExp[]): string[] {
+function listCapturedNames(adText: string, patterns: RegExp[]): string[] {
   return patterns.flatMap((pattern) => [...adText.matchAll(pattern)].flatMap((match) => match[1] ?? []));
 }
 
 /** Returns the names by which `adText` refers to the employer. */
 export function findEmployerNames(adText: string): string[] {
-  const likelyNames = findNames(adText, LIKELY_PATTERNS).filter((name) => !getTerm(name));
-  return uniq([...findNames(adText, CERTAIN_PATTERNS), ...likelyNames]);
+  const likelyNames = listCapturedNames(adText, LIKELY_PATTERNS).filter((name) => !getTerm(name));
+  return uniq([...listCapturedNames(adText, CERTAIN_PATTERNS), ...likelyNames]);
 }

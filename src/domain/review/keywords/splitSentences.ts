@@ -41,7 +41,7 @@ function inferSection(text: string): AdSection {
 }
 
 /** An ad can return to the job without a heading. */
-function resumesRole(text: string, section: AdSection): boolean {
+function returnsToRole(text: string, section: AdSection): boolean {
   if (section === 'benefits') return SKILL_REQUEST_PATTERN.test(text);
   return section === 'employer' && isAboutRole(text);
 }
@@ -65,7 +65,7 @@ export function splitSentences(adText: string): Sentence[] {
     if (heading) section = heading.section;
     else if (introducesRoleList(text, section))
       section = inferSection(text) === 'requirements' ? 'requirements' : 'duties';
-    else if (resumesRole(text, section)) section = 'role';
+    else if (returnsToRole(text, section)) section = 'role';
 
     const isJobTitle = index === 0 && !heading && text.length <= MAX_TITLE_LENGTH;
     if (text) sentences.push({ text, section: section === 'role' || isJobTitle ? inferSection(text) : section });
