@@ -23,7 +23,7 @@ function useHasShortSecondPage(currentResume: Resume): boolean | null {
 
   const measureOverflow = useCallback(async () => {
     if (!hasFullName(resume) || resume.style.fitToOnePage) return null;
-    return (await layoutResume(services, resume, settings)).hasShortOverflow;
+    return (await layoutResume(services, resume, settings)).hasShortSecondPage;
   }, [services, resume, settings]);
   return useAsyncValue(measureOverflow).value ?? null;
 }

@@ -27,8 +27,8 @@ it.each([
   [46, false],
   [50, true],
   [70, false],
-])('reports for %i bullets that only a few lines spill: %s', async (bulletCount, hasShortOverflow) => {
-  expect((await layoutBullets(bulletCount)).hasShortOverflow).toBe(hasShortOverflow);
+])('reports for %i bullets that only a few lines spill: %s', async (bulletCount, hasShortSecondPage) => {
+  expect((await layoutBullets(bulletCount)).hasShortSecondPage).toBe(hasShortSecondPage);
 });
 
 describe('Fit to one page', () => {

@@ -42,7 +42,7 @@ export async function fitToOnePage(layoutEngine: LayoutEngine, document: FlowDoc
     normalLayout.pageCount === 1
       ? normalLayout
       : await findLargestFit(layoutEngine, document, listSmallerScales(document));
-  if (!fittedLayout) return { ...normalLayout, fit: { status: 'tooLong' }, hasShortOverflow: false };
+  if (!fittedLayout) return { ...normalLayout, fit: { status: 'tooLong' }, hasShortSecondPage: false };
   return {
     ...fittedLayout,
     fit: { status: 'fitted', textScale: round(fittedLayout.scale.text / document.scale.text, 2) },

@@ -10,5 +10,5 @@ export interface PagedDocument extends FlowDocument {
   pageCount: number;
   fit: FitResult;
   /** Whether the document has two pages and the second holds only a few lines. */
-  hasShortOverflow: boolean;
+  hasShortSecondPage: boolean;
 }

@@ -11,7 +11,7 @@ import type { PagedDocument } from './pagedDocument';
 import { getStackHeightPx, paginateColumn } from './paginateColumn';
 import { limitBlockLength, splitOversizedBlocks } from './splitOversizedBlocks';
 
-const MAX_SHORT_OVERFLOW_LINE_COUNT = 10;
+const MAX_SHORT_PAGE_LINE_COUNT = 10;
 // Each pass halves the oversized blocks, so only a block whose height does not come from its text can use them all.
 const MAX_MEASURE_PASS_COUNT = 32;
 
@@ -67,6 +67,6 @@ export async function paginateDocument(layoutEngine: LayoutEngine, document: Flo
 
   const overflowHeightPx = Math.max(getStackHeightPx(mainPages[1] ?? []), getStackHeightPx(sidebarPages[1] ?? []));
   const lineHeightPx = getLineHeightPx(document.template.metrics.bodyLeadingPt, document.scale);
-  const hasShortOverflow = pageCount === 2 && overflowHeightPx <= MAX_SHORT_OVERFLOW_LINE_COUNT * lineHeightPx;
-  return { ...document, pages, pageCount, fit: { status: 'off' }, hasShortOverflow };
+  const hasShortSecondPage = pageCount === 2 && overflowHeightPx <= MAX_SHORT_PAGE_LINE_COUNT * lineHeightPx;
+  return { ...document, pages, pageCount, fit: { status: 'off' }, hasShortSecondPage };
 }

@@ -61,7 +61,7 @@ function ResumePreview(): ReactNode {
   );
   const footer = (
     <>
-      {pdf.document?.hasShortOverflow && !pdf.error && <FitSuggestion onFit={handleFit} />}
+      {pdf.document?.hasShortSecondPage && !pdf.error && <FitSuggestion onFit={handleFit} />}
       <ExportBar pdf={pdf} fileExport={fileExport} onEmail={() => router.navigate(`/resume/${resume.id}/email`)} />
     </>
   );
