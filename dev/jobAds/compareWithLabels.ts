@@ -1,7 +1,7 @@
 import { stem } from 'porter2';
 
 /** `exact` needs the same stems. `partial` also accepts one more word on either side: "Sage" for "Sage 200". */
-export type Strictness = 'exact' | 'partial';
+type Strictness = 'exact' | 'partial';
 
 interface Comparison {
   correctCount: number;

@@ -14,7 +14,6 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export type PaperSize = Settings['paperSize'];
 export type DateFormat = Settings['dateFormat'];
-export type ThemeMode = Settings['themeMode'];
 
 // The regions whose paper size is US Letter in the Unicode CLDR.
 const LETTER_REGION_CODES = ['BZ', 'CA', 'CL', 'CO', 'CR', 'GT', 'MX', 'NI', 'PA', 'PH', 'PR', 'SV', 'US', 'VE'];

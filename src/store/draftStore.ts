@@ -7,7 +7,7 @@ export interface DraftId {
   formName: string;
 }
 
-export type DraftValues = Record<string, unknown>;
+type DraftValues = Record<string, unknown>;
 
 interface DraftState {
   /** Unsaved form values by `{ownerId}:{formName}`. */

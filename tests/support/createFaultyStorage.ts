@@ -1,6 +1,6 @@
 import type { StorageServices } from '../../src/services/storage/documentStorage';
 
-export interface FaultyStorage extends StorageServices {
+interface FaultyStorage extends StorageServices {
   /** Whether each upcoming write or delete fails, in order. Once it is empty, they succeed. */
   upcomingFailures: boolean[];
   /** A terminated process starts no further write. */

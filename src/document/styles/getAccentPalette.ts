@@ -9,7 +9,7 @@ const WHITE_CHANNEL = 255;
 const BLACK_CHANNEL = 0;
 
 /** Opaque colors, because transparency reorders the text extracted from a PDF. */
-export interface AccentPalette {
+interface AccentPalette {
   accent: string;
   tint: string;
   border: string;

@@ -2,7 +2,7 @@ import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
 import type { DateFormat } from '../settings';
 
-export interface MonthParts {
+interface MonthParts {
   year: number;
   /** 1 to 12, or `null` for a year-only value. */
   month: number | null;

@@ -9,7 +9,7 @@ export interface PeriodKeys {
 }
 
 /** The keys that hold the fields of a custom entry. */
-export interface EntryKeys extends PeriodKeys {
+interface EntryKeys extends PeriodKeys {
   title: string;
   subtitle: string;
   description: string;

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { PNG } from 'pngjs';
 
-export interface ImagePixels {
+interface ImagePixels {
   width: number;
   height: number;
   /** Returns red, green, blue and alpha. */
