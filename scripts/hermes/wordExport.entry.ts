@@ -10,8 +10,9 @@ declare function print(text: string): void;
 
 const template = { id: 'classic', defaultAccentColor: ACCENT_COLORS.Navy, defaultSectionOrder: MOVABLE_SECTION_KEYS };
 const settings = createDefaultSettings(null);
-const now = new Date();
-const { resume } = importJsonResume(largeResumeJson, template, settings, { createId: () => `${Math.random()}`, now });
+const now = new Date('2027-01-09T12:00:00Z');
+let idCount = 0;
+const { resume } = importJsonResume(largeResumeJson, template, settings, { createId: () => `id-${++idCount}`, now });
 
 serializeResume(resume, settings, 'docx', now).then(
   (content) => print(JSON.stringify([...content])),

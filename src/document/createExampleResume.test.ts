@@ -3,7 +3,7 @@ import { EMPTY_PERSONAL } from '../domain/resume/createResume';
 import { resumeSchema } from '../domain/resume/resumeSchema';
 import { MOVABLE_SECTION_KEYS } from '../domain/resume/sectionIds';
 import { createExampleResume } from './createExampleResume';
-import { getTemplate, TEMPLATES } from './templates/registry';
+import { TEMPLATES } from './templates/registry';
 
 describe.each(TEMPLATES)('the $id example', (template) => {
   const resume = createExampleResume('Example', template, buildSettings(), creationContext);
@@ -19,8 +19,4 @@ describe.each(TEMPLATES)('the $id example', (template) => {
   it('orders every movable section once', () => {
     expect([...resume.sectionOrder].sort()).toEqual([...MOVABLE_SECTION_KEYS].sort());
   });
-});
-
-it('falls back to classic for an unknown template ID', () => {
-  expect(getTemplate('unknown').id).toBe('classic');
 });

@@ -26,8 +26,6 @@ import { stopPersistence } from './persistence';
 import { updateResume } from './resumeStore';
 import { updateSettings } from './settingsStore';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 // Two images, plus a key and a recovery copy for: the journal, two resumes, letters, settings, the journal's removal.
 const IMPORT_WRITE_COUNT = 14;
 

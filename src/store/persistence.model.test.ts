@@ -10,8 +10,6 @@ import { removeDraft, saveDraft } from './draftStore';
 import { flushPendingWrites, getLibraryWriter, stopPersistence } from './persistence';
 import { addResume, removeResume } from './resumeStore';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 const SEED = 20270109;
 const RUN_COUNT = 500;
 const IDS = ['a', 'b', 'c'];

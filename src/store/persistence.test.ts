@@ -8,8 +8,6 @@ import { addResume, removeResume, updateResume, useResumeStore } from './resumeS
 import { useSaveStatusStore } from './saveStatusStore';
 import { useSnackbarStore } from './snackbarStore';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 const PHOTO_PATH = 'images/photo.jpg';
 const DRAFT_ID = { ownerId: 'sales', formName: 'personal' };
 

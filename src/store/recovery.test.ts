@@ -6,8 +6,6 @@ import { saveCoverLetter } from './coverLetterStore';
 import { flushPendingWrites, getLibraryWriter, stopPersistence } from './persistence';
 import { addResume } from './resumeStore';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 const DAMAGED_CONTENT = '{"schemaVersion":1,"tit';
 const resume = buildResume({ id: 'sales' });
 

@@ -82,6 +82,11 @@ export function buildResume({ personal, customSections = [], ...overrides }: Res
   };
 }
 
+/** Builds a resume whose only job has the ID "job" and the role "Analyst". */
+export function buildResumeWithBullets(details: string[]): Resume {
+  return buildResume({ experience: [buildExperience({ id: 'job', role: 'Analyst', details })] });
+}
+
 export function buildCoverLetter(overrides: Partial<CoverLetter> = {}): CoverLetter {
   return {
     id: createId(),

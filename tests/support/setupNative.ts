@@ -9,8 +9,6 @@ jest.mock('react-native-reanimated/mock', () => {
 
 jest.mock('@gorhom/bottom-sheet', () => ({ ...jest.requireActual('@gorhom/bottom-sheet/mock'), __esModule: true }));
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 // A console warning or error fails the test that caused it.
 let consoleSpies: jest.SpyInstance[] = [];
 

@@ -1,12 +1,12 @@
 import { html } from '../markup/html';
 import { buildSkillGridBlocks } from './buildSkillBlocks';
 
-function getClassNames(groupName, level) {
+function getClassNames(groupName: string, level: number) {
   const groups = [{ name: groupName, skills: [{ text: 'Triage', note: '', level }] }];
   return buildSkillGridBlocks(groups, 3, ({ text }) => html`${text}`).map(({ className }) => className);
 }
 
-it('prints a group without levels as one labelled list', () => {
+it('prints a group without levels as one labeled list', () => {
   expect(getClassNames('Clinical', 0)).toEqual(['comma-list']);
 });
 

@@ -137,12 +137,12 @@ describe('ads as people paste them', () => {
   });
 
   it('returns distinct keywords for any text', () => {
-    fc.assert(
-      fc.property(fc.string({ unit: 'grapheme' }), fc.string(), (text, otherText) => {
-        const keywords = extractKeywords(`Experience with ${text}, ${otherText} and ${otherText}`);
+    const property = fc.property(fc.string({ unit: 'grapheme' }), fc.string(), (text, otherText) => {
+      const keywords = extractKeywords(`Experience with ${text}, ${otherText} and ${otherText}`);
 
-        expect(new Set(keywords).size).toBe(keywords.length);
-      }),
-    );
+      expect(new Set(keywords).size).toBe(keywords.length);
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 200 });
   });
 });

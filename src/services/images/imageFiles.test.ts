@@ -3,8 +3,6 @@ import { buildResume } from '../../../tests/support/builders';
 import { StorageFullError } from '../StorageFullError';
 import { copyResumeImages, storeImage } from './imageFiles';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 const resume = buildResume({ personal: { photoUri: 'images/photo.jpg', signatureUri: 'images/signature.png' } });
 
 async function createServicesWithImages() {

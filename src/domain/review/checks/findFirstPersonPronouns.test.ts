@@ -1,8 +1,7 @@
-import { buildExperience, buildResume } from '../../../../tests/support/builders';
+import { buildResumeWithBullets } from '../../../../tests/support/builders';
 import { findFirstPersonPronouns } from './findFirstPersonPronouns';
 
-const findInBullets = (...details: string[]) =>
-  findFirstPersonPronouns(buildResume({ experience: [buildExperience({ id: 'job', role: 'Analyst', details })] }));
+const findInBullets = (...details: string[]) => findFirstPersonPronouns(buildResumeWithBullets(details));
 
 it.each([
   ['I built reports.', 'I'],

@@ -1,8 +1,7 @@
-import { buildExperience, buildResume } from '../../../../tests/support/builders';
+import { buildResumeWithBullets } from '../../../../tests/support/builders';
 import { findJobsWithoutBullets } from './findJobsWithoutBullets';
 
-const findInBullets = (...details: string[]) =>
-  findJobsWithoutBullets(buildResume({ experience: [buildExperience({ id: 'job', role: 'Analyst', details })] }));
+const findInBullets = (...details: string[]) => findJobsWithoutBullets(buildResumeWithBullets(details));
 
 it('names a job without bullets and points at its first bullet', () => {
   expect(findInBullets()).toMatchObject([

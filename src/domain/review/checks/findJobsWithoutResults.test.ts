@@ -1,8 +1,7 @@
-import { buildExperience, buildResume } from '../../../../tests/support/builders';
+import { buildResumeWithBullets } from '../../../../tests/support/builders';
 import { findJobsWithoutResults } from './findJobsWithoutResults';
 
-const findInBullets = (...details: string[]) =>
-  findJobsWithoutResults(buildResume({ experience: [buildExperience({ id: 'job', role: 'Analyst', details })] }));
+const findInBullets = (...details: string[]) => findJobsWithoutResults(buildResumeWithBullets(details));
 
 it.each([
   'Cut costs by 12%.',

@@ -1,8 +1,7 @@
-import { buildExperience, buildResume } from '../../../../tests/support/builders';
+import { buildResumeWithBullets } from '../../../../tests/support/builders';
 import { findLongBullets } from './findLongBullets';
 
-const findInBullets = (...details: string[]) =>
-  findLongBullets(buildResume({ experience: [buildExperience({ id: 'job', role: 'Analyst', details })] }));
+const findInBullets = (...details: string[]) => findLongBullets(buildResumeWithBullets(details));
 
 it('passes a bullet of 200 characters', () => {
   expect(findInBullets('a'.repeat(200))).toEqual([]);

@@ -1,8 +1,7 @@
-import { buildExperience, buildResume } from '../../../../tests/support/builders';
+import { buildExperience, buildResume, buildResumeWithBullets } from '../../../../tests/support/builders';
 import { findRepeatedVerbs } from './findRepeatedVerbs';
 
-const findInBullets = (...details: string[]) =>
-  findRepeatedVerbs(buildResume({ experience: [buildExperience({ id: 'job', role: 'Analyst', details })] }));
+const findInBullets = (...details: string[]) => findRepeatedVerbs(buildResumeWithBullets(details));
 
 it('passes a verb that starts two bullets', () => {
   expect(findInBullets('Led sales.', 'Led hiring.', 'Built reports.')).toEqual([]);

@@ -1,8 +1,7 @@
-import { buildExperience, buildResume } from '../../../../tests/support/builders';
+import { buildResumeWithBullets } from '../../../../tests/support/builders';
 import { findWeakOpenings } from './findWeakOpenings';
 
-const findInBullets = (...details: string[]) =>
-  findWeakOpenings(buildResume({ experience: [buildExperience({ id: 'job', role: 'Analyst', details })] }));
+const findInBullets = (...details: string[]) => findWeakOpenings(buildResumeWithBullets(details));
 
 it('names the bullet and suggests verbs', () => {
   expect(findInBullets('Built reports.', 'Responsible for billing.')).toMatchObject([
