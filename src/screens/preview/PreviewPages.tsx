@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { clamp, FadeIn, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -33,6 +34,7 @@ interface PreviewPagesProps {
 
 export function PreviewPages({ document, headerHeight, sheet }: PreviewPagesProps): ReactNode {
   const colors = useThemeColors();
+  const isFocused = useIsFocused();
   const backgroundColor = colors[usePreviewBackdrop()];
   const paper = PAPER_BY_SIZE[useSettingsStore((settings) => settings.paperSize)];
   const { width } = useWindowDimensions();
@@ -62,7 +64,8 @@ export function PreviewPages({ document, headerHeight, sheet }: PreviewPagesProp
             <PageSkeleton />
           </PageFrame>
         </Animated.View>
-        {page && (
+        {/* A covered web view would add its memory to that of the template chooser's seven. */}
+        {page && isFocused && (
           <StaticPageView isInteractive page={page} width={width} height={height} backgroundColor={backgroundColor} />
         )}
         {/* The interactive view may be scrolled or zoomed, so a second view shows the whole first page. */}
