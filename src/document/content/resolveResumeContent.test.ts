@@ -28,6 +28,8 @@ describe('sections', () => {
   it.each<[string, ResumeOverrides]>([
     ['is blank', { personal: { objective: ' \n ' } }],
     ['is hidden', { hobbies: [buildHobby()], hiddenSections: ['hobbies'] }],
+    ['is a hidden declaration', { personal: { declarationPlace: 'Bristol' }, hiddenSections: ['declaration'] }],
+    ['is a hidden signature', { personal: { signatureUri: 'images/a.png' }, hiddenSections: ['signature'] }],
     ['has only hidden items', { hobbies: [buildHobby({ isHidden: true })] }],
   ])('omit one that %s', (_description, overrides) => {
     expect(resolveContent(overrides).sections).toEqual([]);

@@ -1,5 +1,6 @@
+import { omitHiddenContent } from '../../domain/resume/omitHiddenContent';
 import type { Resume } from '../../domain/resume/resumeSchema';
-import type { MovableSectionId, SectionId } from '../../domain/resume/sectionIds';
+import type { MovableSectionId } from '../../domain/resume/sectionIds';
 import type { Settings } from '../../domain/settings';
 import { cleanText } from './cleanText';
 import type { FormatContext } from './formatDates';
@@ -32,15 +33,16 @@ function mergeAdjacentSignature(sections: ContentSection[]): ContentSection[] {
 export function resolveResumeContent(resume: Resume, settings: Settings, now: Date): ResumeContent {
   const translation = getTranslation(resume.documentLanguage);
   const context = { translation, dateFormat: settings.dateFormat, now };
-  const isVisible = (sectionId: SectionId): boolean => !resume.hiddenSections.includes(sectionId);
-  const sections = resume.sectionOrder.filter(isVisible).flatMap((id) => resolveSection(resume, id, context) ?? []);
+  const visibleResume = omitHiddenContent(resume);
+  const { personal } = visibleResume;
+  const sections = resume.sectionOrder.flatMap((id) => resolveSection(visibleResume, id, context) ?? []);
   return {
     language: resume.documentLanguage,
     title: getDocumentTitle(resume, 'resume'),
-    fullName: cleanText(resume.personal.fullName),
-    headline: isVisible('headline') ? cleanText(resume.personal.headline) : '',
-    photoUri: isVisible('photo') ? resume.personal.photoUri : null,
-    contacts: resolveContacts(resume.personal, translation),
+    fullName: cleanText(personal.fullName),
+    headline: cleanText(personal.headline),
+    photoUri: personal.photoUri,
+    contacts: resolveContacts(personal, translation),
     sections: mergeAdjacentSignature(sections),
   };
 }

@@ -1,4 +1,4 @@
-import type { ListItem, Skill } from '../../domain/resume/itemSchemas';
+import type { Skill } from '../../domain/resume/itemSchemas';
 import type { Personal, Resume } from '../../domain/resume/resumeSchema';
 import { findCustomSection } from '../../domain/resume/sectionContent';
 import type { MovableSectionId } from '../../domain/resume/sectionIds';
@@ -8,23 +8,19 @@ import { resolveCustomEntry, resolveEducation, resolveExperience, resolveProject
 import type { Entry, NotedText, SectionBody, SkillGroup } from './resumeContent';
 import type { Translation } from './translations/translation';
 
-function getVisibleItems<Item extends ListItem>(items: Item[]): Item[] {
-  return items.filter(({ isHidden }) => !isHidden);
-}
-
-function resolveEntries<Item extends ListItem>(items: Item[], resolveEntry: (item: Item) => Entry): SectionBody | null {
-  const entries = getVisibleItems(items)
+function resolveEntries<Item>(items: Item[], resolveEntry: (item: Item) => Entry): SectionBody | null {
+  const entries = items
     .map(resolveEntry)
     .filter(({ bullets, ...fields }) => bullets.length > 0 || Object.values(fields).some(Boolean));
   return entries.length > 0 ? { kind: 'entries', entries } : null;
 }
 
-function resolveNotedTexts<Item extends ListItem>(
+function resolveNotedTexts<Item>(
   kind: 'achievements' | 'list',
   storedItems: Item[],
   getFields: (item: Item) => [text: string, note: string | null],
 ): SectionBody | null {
-  const items = getVisibleItems(storedItems)
+  const items = storedItems
     .map(getFields)
     .map(([text, note]): NotedText => ({ text: cleanText(text), note: cleanText(note) }))
     .filter(({ text }) => text);
@@ -34,7 +30,7 @@ function resolveNotedTexts<Item extends ListItem>(
 /** Groups appear in the order of their first skill, and their names are compared in any letter case. */
 function resolveSkills(skills: Skill[], { skillLevels }: Translation): SectionBody | null {
   const groupByKey = new Map<string, SkillGroup>([['', { name: '', skills: [] }]]);
-  for (const skill of getVisibleItems(skills)) {
+  for (const skill of skills) {
     const text = cleanText(skill.name);
     const name = cleanText(skill.group);
     const group = groupByKey.get(name.toLowerCase()) ?? { name, skills: [] };
@@ -64,7 +60,7 @@ function resolveSignature({ signatureUri, fullName }: Personal): SectionBody | n
   return { kind: 'declaration', text: '', facts: [], signature: { imageUri: signatureUri, name: cleanText(fullName) } };
 }
 
-/** Returns the printed content of `sectionId`, or `null` when it has none. */
+/** Returns the content of `sectionId`, or `null` when it has none. `resume` must come from `omitHiddenContent`. */
 export function resolveSectionBody(
   resume: Resume,
   sectionId: MovableSectionId,

@@ -2,21 +2,21 @@ import type { ListItem } from './itemSchemas';
 import type { Resume } from './resumeSchema';
 import type { SectionId } from './sectionIds';
 
-/** Returns `resume` without its hidden items and without the text of its hidden sections. */
+/** Returns `resume` without its hidden items and without the content of its hidden sections. */
 export function omitHiddenContent(resume: Resume): Resume {
-  const isVisible = (sectionId: SectionId): boolean => !resume.hiddenSections.includes(sectionId);
-  const getVisibleText = (key: 'headline' | 'objective' | 'declaration'): string =>
-    isVisible(key) ? resume.personal[key] : '';
+  const isHidden = (sectionId: SectionId): boolean => resume.hiddenSections.includes(sectionId);
   const getVisibleItems = <Item extends ListItem>(sectionId: SectionId, items: Item[]): Item[] =>
-    isVisible(sectionId) ? items.filter((item) => !item.isHidden) : [];
+    isHidden(sectionId) ? [] : items.filter((item) => !item.isHidden);
 
   return {
     ...resume,
     personal: {
       ...resume.personal,
-      headline: getVisibleText('headline'),
-      objective: getVisibleText('objective'),
-      declaration: getVisibleText('declaration'),
+      ...(isHidden('headline') && { headline: '' }),
+      ...(isHidden('photo') && { photoUri: null }),
+      ...(isHidden('objective') && { objective: '' }),
+      ...(isHidden('declaration') && { declaration: '', declarationPlace: null, declarationDate: null }),
+      ...(isHidden('signature') && { signatureUri: null }),
     },
     experience: getVisibleItems('experience', resume.experience),
     education: getVisibleItems('education', resume.education),

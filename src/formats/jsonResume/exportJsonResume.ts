@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { isCustomSectionId } from '../../domain/resume/sectionIds';
 import { omitHiddenContent } from '../../domain/resume/omitHiddenContent';
@@ -28,7 +29,7 @@ export function exportJsonResume(resume: Resume): JsonObject {
     },
   };
   return buildJsonObject(standardFields, {
-    ...buildDeclaration(resume),
+    ...pick(visibleResume.personal, ['declaration', 'declarationPlace', 'declarationDate']),
     sections: additionalSections.map(({ key, section }) => ({
       key,
       preset: section.preset,
@@ -48,11 +49,6 @@ function assignSectionKeys(resume: Resume): Record<'standardSections' | 'additio
     .filter((section) => !standardSections.some((standardSection) => standardSection.section === section))
     .map((section, index) => ({ key: `section-${index + 1}`, section }));
   return { standardSections, additionalSections };
-}
-
-function buildDeclaration({ personal, hiddenSections }: Resume): JsonObject {
-  const { declaration, declarationPlace, declarationDate } = personal;
-  return hiddenSections.includes('declaration') ? {} : { declaration, declarationPlace, declarationDate };
 }
 
 function buildPresentation(resume: Resume, keyedSections: KeyedSection[]): Presentation {
