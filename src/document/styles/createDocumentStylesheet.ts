@@ -2,7 +2,7 @@ import { FONT_FAMILIES, getCssFamily } from '../fonts/fontFaces';
 import type { FlowDocument } from '../layout/flowDocument';
 import { getPageGeometry } from '../layout/getPageGeometry';
 import { convertPointsToPixels } from '../layout/paper';
-import { css, type SetType } from './css';
+import { css, type FontScaler } from './css';
 import { getLineHeightPx } from './documentScale';
 import { getAccentPalette } from './getAccentPalette';
 import { createHeaderStylesheet } from './headerStylesheet';
@@ -52,16 +52,16 @@ function createVariables(document: FlowDocument): string {
 export function createDocumentStylesheet(document: FlowDocument): string {
   const { template, scale } = document;
   const { bodySizePt, bodyLeadingPt } = template.metrics;
-  const setType: SetType = (sizePt, leadingPt) => {
+  const scaleFont: FontScaler = (sizePt, leadingPt) => {
     const fontSize = `font-size: ${(sizePt * scale.text).toFixed(2)}pt`;
     return leadingPt ? `${fontSize}; line-height: ${getLineHeightPx(leadingPt, scale)}px` : fontSize;
   };
   return [
     createVariables(document),
-    createPageStylesheet(setType(bodySizePt, bodyLeadingPt)),
-    createHeaderStylesheet(setType),
-    createSectionStylesheet(setType),
-    createLetterStylesheet(setType),
-    template.createStylesheet(setType),
+    createPageStylesheet(scaleFont(bodySizePt, bodyLeadingPt)),
+    createHeaderStylesheet(scaleFont),
+    createSectionStylesheet(scaleFont),
+    createLetterStylesheet(scaleFont),
+    template.createStylesheet(scaleFont),
   ].join('');
 }

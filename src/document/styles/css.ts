@@ -2,6 +2,6 @@
 export const css = String.raw;
 
 /** Returns a `font-size` declaration, and a `line-height` if `leadingPt` is given, at the document's scale. */
-export type SetType = (sizePt: number, leadingPt?: number) => string;
+export type FontScaler = (sizePt: number, leadingPt?: number) => string;
 
-export type StylesheetFactory = (setType: SetType) => string;
+export type StylesheetFactory = (scaleFont: FontScaler) => string;

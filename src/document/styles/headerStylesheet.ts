@@ -1,6 +1,6 @@
 import { css, type StylesheetFactory } from './css';
 
-export const createHeaderStylesheet: StylesheetFactory = (setType) => css`
+export const createHeaderStylesheet: StylesheetFactory = (scaleFont) => css`
   .header {
     text-align: left;
   }
@@ -11,7 +11,7 @@ export const createHeaderStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .headline {
-    ${setType(12, 16.5)};
+    ${scaleFont(12, 16.5)};
     color: var(--accent);
   }
 
@@ -21,7 +21,7 @@ export const createHeaderStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .contacts {
-    ${setType(9)};
+    ${scaleFont(9)};
     display: flex;
     flex-wrap: wrap;
     column-gap: 5mm;

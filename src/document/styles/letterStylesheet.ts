@@ -1,9 +1,9 @@
 import { css, type StylesheetFactory } from './css';
 
-export const createLetterStylesheet: StylesheetFactory = (setType) => css`
+export const createLetterStylesheet: StylesheetFactory = (scaleFont) => css`
   .letter,
   .letter .row-aside {
-    ${setType(10.5, 16.5)};
+    ${scaleFont(10.5, 16.5)};
     font-family: inherit;
   }
 
@@ -35,7 +35,7 @@ export const createLetterStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .subject {
-    ${setType(14, 19.5)};
+    ${scaleFont(14, 19.5)};
     display: flex;
     align-items: center;
     gap: 3mm;

@@ -1,7 +1,7 @@
 import { css } from './css';
 
-/** The page box, its columns and the gaps between blocks. `bodyType` holds the body's size and leading declarations. */
-export function createPageStylesheet(bodyType: string): string {
+/** The page box, its columns and the gaps between blocks. `bodyFont` holds the body's size and leading declarations. */
+export function createPageStylesheet(bodyFont: string): string {
   return css`
     @page {
       margin: 0;
@@ -20,7 +20,7 @@ export function createPageStylesheet(bodyType: string): string {
     }
 
     .page {
-      ${bodyType};
+      ${bodyFont};
       display: grid;
       grid-template-areas: 'sidebar . header' 'sidebar . main';
       grid-template-columns: var(--sidebar-width) 1fr var(--main-width);

@@ -1,8 +1,8 @@
 import { css, type StylesheetFactory } from './css';
 
-export const createSectionStylesheet: StylesheetFactory = (setType) => css`
+export const createSectionStylesheet: StylesheetFactory = (scaleFont) => css`
   .heading {
-    ${setType(10)};
+    ${scaleFont(10)};
     display: flex;
     align-items: center;
     gap: 3mm;
@@ -57,11 +57,11 @@ export const createSectionStylesheet: StylesheetFactory = (setType) => css`
   .note,
   .entry-link,
   .signature-line {
-    ${setType(9)};
+    ${scaleFont(9)};
   }
 
   .title {
-    ${setType(10.5)};
+    ${scaleFont(10.5)};
   }
 
   /* A field of another size must not make its line taller. */

@@ -1,6 +1,6 @@
 import { css, type StylesheetFactory } from '../../styles/css';
 
-export const createStylesheet: StylesheetFactory = (setType) => css`
+export const createStylesheet: StylesheetFactory = (scaleFont) => css`
   .page {
     font-family: var(--sprout-serif), serif;
   }
@@ -21,7 +21,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .name {
-    ${setType(28, 31.5)};
+    ${scaleFont(28, 31.5)};
     font-weight: 400;
   }
 
@@ -52,7 +52,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .row-aside {
-    ${setType(9.5)};
+    ${scaleFont(9.5)};
   }
 
   .skill-grid {

@@ -1,6 +1,6 @@
 import { css, type StylesheetFactory } from '../../styles/css';
 
-export const createStylesheet: StylesheetFactory = (setType) => css`
+export const createStylesheet: StylesheetFactory = (scaleFont) => css`
   .page {
     --heading-rule-color: var(--accent);
     font-family: var(--sprout-sans), sans-serif;
@@ -21,28 +21,28 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .name {
-    ${setType(24, 26.25)};
+    ${scaleFont(24, 26.25)};
   }
 
   .headline {
-    ${setType(11, 14.25)};
+    ${scaleFont(11, 14.25)};
     font-weight: 600;
   }
 
   .contacts {
-    ${setType(9, 12)};
+    ${scaleFont(9, 12)};
     display: block;
     max-width: 52%;
     text-align: right;
   }
 
   .heading {
-    ${setType(9.5, 12.75)};
+    ${scaleFont(9.5, 12.75)};
     gap: 2.5mm;
   }
 
   .title {
-    ${setType(10)};
+    ${scaleFont(10)};
   }
 
   .subtitle {

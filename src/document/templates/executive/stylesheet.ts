@@ -1,6 +1,6 @@
 import { css, type StylesheetFactory } from '../../styles/css';
 
-export const createStylesheet: StylesheetFactory = (setType) => css`
+export const createStylesheet: StylesheetFactory = (scaleFont) => css`
   .page {
     --indent: 36mm;
     font-family: var(--sprout-serif), serif;
@@ -21,13 +21,13 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .name {
-    ${setType(44, 48)};
+    ${scaleFont(44, 48)};
     font-weight: 300;
     letter-spacing: -0.02em;
   }
 
   .headline {
-    ${setType(14, 19.5)};
+    ${scaleFont(14, 19.5)};
     /* Parsers join the headline to the name when their baselines are closer than half the name's size. */
     margin-top: 4px;
   }
@@ -38,7 +38,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .contacts {
-    ${setType(9.5)};
+    ${scaleFont(9.5)};
     column-gap: 4mm;
     margin: 11px 0 0 var(--indent);
   }
@@ -56,11 +56,11 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .heading {
-    ${setType(9.5, 12.75)};
+    ${scaleFont(9.5, 12.75)};
   }
 
   .topic-objective .paragraph {
-    ${setType(11.5, 16.5)};
+    ${scaleFont(11.5, 16.5)};
     color: var(--title-color);
   }
 

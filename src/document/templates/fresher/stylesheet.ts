@@ -1,6 +1,6 @@
 import { css, type StylesheetFactory } from '../../styles/css';
 
-export const createStylesheet: StylesheetFactory = (setType) => css`
+export const createStylesheet: StylesheetFactory = (scaleFont) => css`
   .page {
     font-family: var(--sprout-sans), sans-serif;
     word-spacing: 0.05em;
@@ -13,7 +13,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .name {
-    ${setType(28, 31.5)};
+    ${scaleFont(28, 31.5)};
   }
 
   .headline {
@@ -21,7 +21,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .contacts {
-    ${setType(9.5, 15)};
+    ${scaleFont(9.5, 15)};
     grid-area: 2 / 1;
     align-content: start;
     column-gap: 6mm;
@@ -46,7 +46,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .heading {
-    ${setType(9, 12)};
+    ${scaleFont(9, 12)};
     align-items: flex-end;
     gap: 0;
   }
@@ -62,7 +62,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   .row-aside,
   .note,
   .table-period {
-    ${setType(9.5)};
+    ${scaleFont(9.5)};
     color: var(--muted-color);
   }
 
@@ -72,7 +72,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .table-header .block-content {
-    ${setType(9)};
+    ${scaleFont(9)};
     padding-block: 2px;
     background: var(--accent-tint);
     color: var(--accent);
@@ -116,7 +116,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .topic-projects .row-aside {
-    ${setType(9)};
+    ${scaleFont(9)};
     color: var(--accent);
     font-weight: 600;
   }

@@ -1,6 +1,6 @@
 import { css, type StylesheetFactory } from '../../styles/css';
 
-export const createStylesheet: StylesheetFactory = (setType) => css`
+export const createStylesheet: StylesheetFactory = (scaleFont) => css`
   .page {
     font-family: var(--nunito), var(--sprout-sans), sans-serif;
   }
@@ -24,7 +24,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .name {
-    ${setType(30, 33.75)};
+    ${scaleFont(30, 33.75)};
     color: var(--accent);
   }
 
@@ -34,7 +34,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .contacts {
-    ${setType(9, 15)};
+    ${scaleFont(9, 15)};
     grid-area: 2 / 2;
     column-gap: 6mm;
     margin-top: 8px;
@@ -68,7 +68,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .heading {
-    ${setType(11.5, 16.5)};
+    ${scaleFont(11.5, 16.5)};
     align-items: flex-start;
     gap: 12px;
     margin-left: -36px;
@@ -119,7 +119,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .row-aside {
-    ${setType(9.5)};
+    ${scaleFont(9.5)};
   }
 
   .entry.topic-projects.gap-entry {

@@ -1,6 +1,6 @@
 import { css, type StylesheetFactory } from '../../styles/css';
 
-export const createStylesheet: StylesheetFactory = (setType) => css`
+export const createStylesheet: StylesheetFactory = (scaleFont) => css`
   .page {
     --heading-rule-color: var(--hairline-color);
     --column-width: calc((var(--main-width) - 15mm) / 4);
@@ -31,7 +31,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .name {
-    ${setType(31, 36)};
+    ${scaleFont(31, 36)};
     color: inherit;
     letter-spacing: -0.02em;
   }
@@ -42,7 +42,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .contacts {
-    ${setType(8.5, 15)};
+    ${scaleFont(8.5, 15)};
     grid-area: 2 / 1;
     padding: 12px var(--margin-side) 11px;
     background: var(--accent-shade);
@@ -79,7 +79,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .title {
-    ${setType(10)};
+    ${scaleFont(10)};
   }
 
   .entry .paragraph,

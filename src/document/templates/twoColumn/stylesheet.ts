@@ -1,6 +1,6 @@
 import { css, type StylesheetFactory } from '../../styles/css';
 
-export const createStylesheet: StylesheetFactory = (setType) => css`
+export const createStylesheet: StylesheetFactory = (scaleFont) => css`
   .page {
     font-family: var(--sprout-sans), sans-serif;
     word-spacing: 0.05em;
@@ -20,23 +20,23 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .name {
-    ${setType(34, 37.5)};
+    ${scaleFont(34, 37.5)};
     letter-spacing: -0.01em;
   }
 
   .headline {
-    ${setType(13.5, 18)};
+    ${scaleFont(13.5, 18)};
     margin-top: 4px;
   }
 
   .contacts {
-    ${setType(9.5, 15)};
+    ${scaleFont(9.5, 15)};
     column-gap: 8mm;
     margin: 11px 0 4px;
   }
 
   .heading {
-    ${setType(10.5)};
+    ${scaleFont(10.5)};
     padding-bottom: 3px;
     border-bottom: 1px solid var(--hairline-color);
   }
@@ -46,7 +46,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .title {
-    ${setType(11)};
+    ${scaleFont(11)};
   }
 
   .subtitle {
@@ -86,7 +86,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .sidebar .fact-label {
-    ${setType(8.5, 10.5)};
+    ${scaleFont(8.5, 10.5)};
     display: block;
   }
 
@@ -99,7 +99,7 @@ export const createStylesheet: StylesheetFactory = (setType) => css`
   }
 
   .item-note {
-    ${setType(9)};
+    ${scaleFont(9)};
     margin-block: -2px;
   }
 
