@@ -3,7 +3,7 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { SAMPLE_IMAGE_BASE64_BY_PATH } from '../../dev/samples/sampleImages';
 import { createSampleResume } from '../../dev/samples/sampleResumes';
-import { getTemplate } from '../../src/document/templates/registry';
+import { DEFAULT_TEMPLATE } from '../../src/document/templates/registry';
 import type { Template } from '../../src/document/templates/template';
 import type { Resume } from '../../src/domain/resume/resumeSchema';
 import { switchTemplate } from '../../src/domain/resume/templateDefaults';
@@ -12,8 +12,6 @@ import { isStoredDocument, parseResumeDocument } from '../../src/formats/backup/
 import { importJsonResume } from '../../src/formats/jsonResume/importJsonResume';
 import { parseJsonFile } from '../../src/formats/parseJsonFile';
 import { listImagePaths } from '../../src/services/storage/imagePaths';
-
-const DEFAULT_TEMPLATE_ID = 'classic';
 
 export interface RenderInput {
   /** The template that the input itself names. */
@@ -25,7 +23,7 @@ export interface RenderInput {
 }
 
 export const SAMPLE_INPUT: RenderInput = {
-  templateId: DEFAULT_TEMPLATE_ID,
+  templateId: DEFAULT_TEMPLATE.id,
   getResume: createSampleResume,
   imageBase64ByPath: SAMPLE_IMAGE_BASE64_BY_PATH,
   warnings: [],
@@ -54,7 +52,7 @@ function readStoredResume(resume: Resume, inputDirectory: string, settings: Sett
 /** Imports `json` once for each template, so that each prints in its own default section order. */
 function readJsonResume(json: unknown, settings: Settings): RenderInput {
   const creationContext = { createId: randomUUID, now: new Date() };
-  const { resume, notes } = importJsonResume(json, getTemplate(DEFAULT_TEMPLATE_ID), settings, creationContext);
+  const { resume, notes } = importJsonResume(json, DEFAULT_TEMPLATE, settings, creationContext);
   return {
     templateId: resume.templateId,
     getResume: (template) =>

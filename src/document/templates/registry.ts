@@ -18,7 +18,9 @@ export const TEMPLATES: readonly Template[] = [
   twoColumnTemplate,
 ];
 
-/** An unknown `templateId`, as a backup from a newer version can hold, gives the classic template. */
+export const DEFAULT_TEMPLATE = classicTemplate;
+
+/** An unknown `templateId`, as a backup from a newer version can hold, gives `DEFAULT_TEMPLATE`. */
 export function getTemplate(templateId: string): Template {
-  return TEMPLATES.find(({ id }) => id === templateId) ?? classicTemplate;
+  return TEMPLATES.find(({ id }) => id === templateId) ?? DEFAULT_TEMPLATE;
 }

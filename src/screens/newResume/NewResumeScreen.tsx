@@ -17,7 +17,7 @@ import { AppHeader } from '../../components/layout/AppHeader';
 import { BottomActionBar } from '../../components/layout/BottomActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { createExampleResume } from '../../document/createExampleResume';
-import { getTemplate } from '../../document/templates/registry';
+import { DEFAULT_TEMPLATE } from '../../document/templates/registry';
 import { titleSchema } from '../../domain/forms/textSchemas';
 import { MAX_LENGTH } from '../../domain/limits';
 import { createResume } from '../../domain/resume/createResume';
@@ -29,7 +29,6 @@ import { SPACING } from '../../theme/tokens';
 import { TemplatePicker } from './TemplatePicker';
 
 const DRAFT_ID = { ownerId: 'new', formName: 'resume' };
-const INITIAL_TEMPLATE = getTemplate('classic');
 
 const newResumeFormSchema = z.object({ title: titleSchema });
 
@@ -37,7 +36,7 @@ export function NewResumeScreen(): ReactNode {
   const { example } = useLocalSearchParams<{ example?: string }>();
   const insets = useSafeAreaInsets();
   const settings = useSettingsStore();
-  const [template, setTemplate] = useState(INITIAL_TEMPLATE);
+  const [template, setTemplate] = useState(DEFAULT_TEMPLATE);
   const [usesExample, setUsesExample] = useState(example === '1');
   const form = useSchemaForm(newResumeFormSchema, { title: '' });
   const { isDirty } = useFormState({ control: form.control });

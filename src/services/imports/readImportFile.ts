@@ -2,7 +2,7 @@ import type { CoverLetter } from '../../domain/coverLetter/coverLetterSchema';
 import type { CreationContext } from '../../domain/creationContext';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import type { Settings } from '../../domain/settings';
-import { getTemplate } from '../../document/templates/registry';
+import { DEFAULT_TEMPLATE } from '../../document/templates/registry';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '../../formats/backup/backupSchema';
 import { decodeBackup } from '../../formats/backup/decodeBackup';
 import { isStoredDocument, parseResumeDocument } from '../../formats/backup/parseResumeDocument';
@@ -26,7 +26,6 @@ export interface ImportContent {
   notes: ImportNote[];
 }
 
-const IMPORT_TEMPLATE_ID = 'classic';
 const PDF_SIGNATURE = '%PDF';
 
 function readStoredResume(json: unknown): { resume: Resume; notes: ImportNote[] } {
@@ -71,6 +70,6 @@ export async function readImportFile(
   const json = parseJsonFile(bytes);
   const { resume, notes } = isStoredDocument(json)
     ? readStoredResume(json)
-    : importJsonResume(json, getTemplate(IMPORT_TEMPLATE_ID), settings, creationContext);
+    : importJsonResume(json, DEFAULT_TEMPLATE, settings, creationContext);
   return { fileName, backup: null, resumes: [resume], coverLetters: [], imageByPath: new Map(), notes };
 }
