@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
+import { MAX_SKILL_LEVEL } from '../../domain/resume/itemSchemas';
 import type { RatedSkill } from '../content/resumeContent';
 import { html, type Html } from './html';
 import { getCirclePath } from './renderIcon';
 import { renderField } from './renderText';
 
-export const MAX_SKILL_LEVEL = 5;
 const CELL_SIZE = 10;
 
 /** Returns SVG path data for one step of a meter, in a 10 × 10 cell whose left edge is at `x`. */

@@ -38,10 +38,12 @@ export const projectSchema = listItemSchema.extend({
   link: z.string().nullable(),
 });
 
+export const MAX_SKILL_LEVEL = 5;
+
 export const skillSchema = listItemSchema.extend({
   name: z.string(),
   /** 0 prints the name without a level. */
-  level: z.int().min(0).max(5),
+  level: z.int().min(0).max(MAX_SKILL_LEVEL),
   group: z.string().nullable(),
 });
 

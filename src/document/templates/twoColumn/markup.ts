@@ -1,4 +1,5 @@
 import { upperFirst } from 'es-toolkit';
+import { MAX_SKILL_LEVEL } from '../../../domain/resume/itemSchemas';
 import type { Block } from '../../blocks/block';
 import { buildDefaultSectionBody } from '../../blocks/buildDefaultSectionBody';
 import { prependHeading } from '../../blocks/buildSectionBlocks';
@@ -8,7 +9,6 @@ import type { Contact, ContentSection, NotedText, RatedSkill, ResumeContent } fr
 import { html, type Html } from '../../markup/html';
 import { partitionContacts, renderContactStacks } from '../../markup/renderContacts';
 import { renderFact } from '../../markup/renderDeclaration';
-import { MAX_SKILL_LEVEL } from '../../markup/renderMeter';
 import { renderField } from '../../markup/renderText';
 import type { TemplateSidebar } from '../template';
 
