@@ -1,4 +1,4 @@
-// Writes the WOFF2 subsets and licence texts in assets/fonts. Run it with `npm run generate:fonts`.
+// Writes the WOFF2 subsets and license texts in assets/fonts. Run it with `npm run generate:fonts`.
 import { range } from 'es-toolkit';
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import subsetFont from 'subset-font';

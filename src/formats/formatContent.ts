@@ -1,4 +1,4 @@
-import type { LabelledValue, NotedText } from '../document/content/resumeContent';
+import type { LabeledValue, NotedText } from '../document/content/resumeContent';
 
 /** Returns "French (Fluent)", or "French" without a note. */
 export function formatNotedText({ text, note }: NotedText): string {
@@ -9,6 +9,6 @@ export function formatInlineList(items: NotedText[]): string {
   return items.map(formatNotedText).join(', ');
 }
 
-export function formatLabelledValue({ label, value }: LabelledValue): string {
+export function formatLabeledValue({ label, value }: LabeledValue): string {
   return `${label}: ${value}`;
 }

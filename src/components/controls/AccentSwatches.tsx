@@ -24,7 +24,7 @@ function getSwatchWidth(rowWidth: number): number {
   return availableWidth / (Math.round(availableWidth / MIN_TOUCH_TARGET) - 0.5);
 }
 
-/** A labelled, scrolling row of the accent palette. It has its own side padding, so give it the full width. */
+/** A labeled, scrolling row of the accent palette. It has its own side padding, so give it the full width. */
 export function AccentSwatches({ label, value, onChange }: AccentSwatchesProps): ReactNode {
   const colors = useThemeColors();
   const scrollViewRef = useRef<ScrollView>(null);

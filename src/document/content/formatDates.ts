@@ -34,7 +34,7 @@ export function formatEducationPeriod(period: Period, context: FormatContext): s
   return joinRange(formatMonth(startMonth, context), end);
 }
 
-/** A bare date reads as the issue date, so an expiry alone is labelled. `current` means that there is no expiry. */
+/** A bare date reads as the issue date, so an expiry alone is labeled. `current` means that there is no expiry. */
 function formatCertificationPeriod(period: Period, context: FormatContext): string {
   const { startMonth, endMonth, current } = period;
   if (current) return formatMonth(startMonth, context);

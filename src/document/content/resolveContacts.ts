@@ -9,7 +9,7 @@ function createContact(kind: Contact['kind'], link: Link): Contact {
   return { kind, ...link, value: link.text };
 }
 
-function createLabelledContact(kind: Contact['kind'], prefix: string, value: string): Contact {
+function createLabeledContact(kind: Contact['kind'], prefix: string, value: string): Contact {
   return { kind, text: `${prefix} ${value}`, url: null, value };
 }
 
@@ -22,7 +22,7 @@ export function resolveContacts(personal: Personal, translation: Translation): C
     createContact('address', { text: address, url: null }),
     createContact('website', resolveWebLink(cleanText(personal.website))),
     ...personal.links.map((link) => createContact('link', resolveWebLink(cleanText(link)))),
-    createLabelledContact('dateOfBirth', dateOfBirthPrefix, formatDocumentDate(personal.dateOfBirth, translation)),
-    createLabelledContact('nationality', nationalityPrefix, cleanText(personal.nationality)),
+    createLabeledContact('dateOfBirth', dateOfBirthPrefix, formatDocumentDate(personal.dateOfBirth, translation)),
+    createLabeledContact('nationality', nationalityPrefix, cleanText(personal.nationality)),
   ].filter(({ value }) => value);
 }

@@ -22,7 +22,7 @@ export function resolveEmailLink(text: string): Link {
 }
 
 export function resolvePhoneLink(text: string): Link {
-  // The trunk prefix in "+44 (0) 20" is not dialled after a country code.
-  const dialledText = text.startsWith('+') ? text.replace('(0)', '') : text;
-  return { text, url: PHONE_PATTERN.test(text) ? `tel:${dialledText.replace(/[^+\d]/g, '')}` : null };
+  // The trunk prefix in "+44 (0) 20" is not dialed after a country code.
+  const dialedText = text.startsWith('+') ? text.replace('(0)', '') : text;
+  return { text, url: PHONE_PATTERN.test(text) ? `tel:${dialedText.replace(/[^+\d]/g, '')}` : null };
 }

@@ -45,7 +45,7 @@ export interface SkillGroup {
   skills: RatedSkill[];
 }
 
-export interface LabelledValue {
+export interface LabeledValue {
   label: string;
   value: string;
 }
@@ -61,7 +61,7 @@ export type SectionBody =
   | { kind: 'skills'; groups: SkillGroup[] }
   | { kind: 'achievements'; items: NotedText[] }
   | { kind: 'list'; items: NotedText[] }
-  | { kind: 'declaration'; text: string; facts: LabelledValue[]; signature: Signature | null };
+  | { kind: 'declaration'; text: string; facts: LabeledValue[]; signature: Signature | null };
 
 /** The key of a built-in section, or the preset of an added one. */
 export type SectionTopic = MovableSectionKey | CustomSectionPreset;

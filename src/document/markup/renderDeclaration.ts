@@ -1,8 +1,8 @@
-import type { LabelledValue, SectionOfKind, Signature } from '../content/resumeContent';
+import type { LabeledValue, SectionOfKind, Signature } from '../content/resumeContent';
 import { html, type Html } from './html';
 import { renderField, renderParagraph } from './renderText';
 
-export function renderFact({ label, value }: LabelledValue): Html {
+export function renderFact({ label, value }: LabeledValue): Html {
   return html`<div class="fact"><span class="fact-label">${label}</span> ${renderField('fact-value', value)}</div>`;
 }
 

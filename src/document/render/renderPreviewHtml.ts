@@ -43,15 +43,15 @@ function createPreviewStylesheet({ backdrop, label }: PreviewColors): string {
   `;
 }
 
-/** Renders the printer's pages, separated and labelled, on a backdrop. */
+/** Renders the printer's pages, separated and labeled, on a backdrop. */
 export function renderPreviewHtml(document: PagedDocument, colors: PreviewColors): PageHtml {
   const { pages, pageCount, paper, template } = document;
-  const labelledPages = pages.map((page, index) => [
+  const labeledPages = pages.map((page, index) => [
     renderPage(page, template),
     html`<p class="page-label" lang="en">Page ${index + 1} of ${pageCount}</p>`,
   ]);
   return renderScreenHtml(document, {
-    body: html`${labelledPages}`,
+    body: html`${labeledPages}`,
     stylesheet: createPreviewStylesheet(colors),
     widthPx: paper.widthPx + 2 * GUTTER_PX,
     heightPx: GUTTER_PX + pageCount * (paper.heightPx + LABEL_HEIGHT_PX),

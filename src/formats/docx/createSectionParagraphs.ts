@@ -1,6 +1,6 @@
 import { Tab, TextRun, type Paragraph } from 'docx';
 import type { ContentSection, Entry, SkillGroup } from '../../document/content/resumeContent';
-import { formatInlineList, formatLabelledValue, formatNotedText } from '../formatContent';
+import { formatInlineList, formatLabeledValue, formatNotedText } from '../formatContent';
 import { joinText } from '../joinText';
 import { createLinkParagraph, createParagraph, createRuns, SEPARATOR } from './createParagraph';
 import { BULLET_NUMBERING_REFERENCE, STYLE_IDS } from './docxStyles';
@@ -26,7 +26,7 @@ function createBodyParagraphs(section: ContentSection, textWidthTwips: number): 
     case 'list':
       return createProse(formatInlineList(section.items));
     case 'declaration': {
-      const facts = section.facts.map(formatLabelledValue).join(SEPARATOR);
+      const facts = section.facts.map(formatLabeledValue).join(SEPARATOR);
       const closing = joinText([facts, section.signature?.name], '\n');
       const closingParagraphs = closing ? [createParagraph(closing, { style: STYLE_IDS.closing })] : [];
       return [...createProse(section.text), ...closingParagraphs];

@@ -1,5 +1,5 @@
 import type { ContentSection, Entry, Link, ResumeContent } from '../../document/content/resumeContent';
-import { formatInlineList, formatLabelledValue, formatNotedText } from '../formatContent';
+import { formatInlineList, formatLabeledValue, formatNotedText } from '../formatContent';
 import { joinText } from '../joinText';
 
 /** Returns `content` as plain text. Lines are not wrapped, so the text can be pasted into an application form. */
@@ -24,7 +24,7 @@ function formatSectionBody(section: ContentSection): string {
     case 'list':
       return formatInlineList(section.items);
     case 'declaration':
-      return joinText([section.text, ...section.facts.map(formatLabelledValue), section.signature?.name], '\n');
+      return joinText([section.text, ...section.facts.map(formatLabeledValue), section.signature?.name], '\n');
   }
 }
 

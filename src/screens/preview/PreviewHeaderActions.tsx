@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { AppButton } from '../../components/controls/AppButton';
 import { AppIconButton } from '../../components/controls/AppIconButton';
 
-// In a narrower header, a labelled Style button would truncate the page count and template name.
+// In a narrower header, a labeled Style button would truncate the page count and template name.
 const MIN_WIDTH_FOR_LABEL = 380;
 
 interface PreviewHeaderActionsProps {
