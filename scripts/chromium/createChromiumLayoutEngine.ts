@@ -6,5 +6,8 @@ export async function createChromiumLayoutEngine(browser: Browser): Promise<Layo
   // Without an emulated viewport, the page has the browser's own device scale factor.
   const page = await browser.newPage({ viewport: null, offline: true });
   await page.setContent(LAYOUT_PAGE_HTML);
-  return createLayoutEngine((expression) => page.evaluate(expression));
+  // The result is transferred as JSON text, as on a phone. Playwright's own serializer is several times slower.
+  return createLayoutEngine(async (expression) =>
+    JSON.parse(await page.evaluate<string>(`Promise.resolve(${expression}).then(JSON.stringify)`)),
+  );
 }
