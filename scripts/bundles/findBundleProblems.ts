@@ -9,7 +9,8 @@ export function findBundleProblems(sizeBytes: number, sources: string[]): string
     .map((source) => `It contains ${source}`);
   // A change in the format of source paths must fail the check instead of disabling it.
   if (!sources.includes(APP_ROOT_SOURCE)) problems.push(`Its source map does not list ${APP_ROOT_SOURCE}`);
-  if (sizeBytes > MAX_BUNDLE_SIZE_BYTES)
+  if (sizeBytes > MAX_BUNDLE_SIZE_BYTES) {
     problems.push(`Its size of ${sizeBytes} bytes exceeds ${MAX_BUNDLE_SIZE_BYTES}`);
+  }
   return problems;
 }

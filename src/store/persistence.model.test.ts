@@ -77,8 +77,9 @@ class Simulation {
         removeDraft({ ownerId: command.id, formName: 'form' });
         return this.allowVersion(`draft-${command.id}`, undefined);
       case 'flush':
-        if (await flushPendingWrites())
+        if (await flushPendingWrites()) {
           this.allowedVersionsByName.forEach((versions) => versions.splice(0, versions.length - 1));
+        }
         return;
       case 'startFlush':
         return void flushPendingWrites();
@@ -90,8 +91,9 @@ class Simulation {
       case 'resetKeyValueStore':
         // The first restart repairs truncated recovery copies; losing both copies at once is not survivable.
         await this.restartAndVerify();
-        for (const key of await this.services.keyValueStore.getAllKeys())
+        for (const key of await this.services.keyValueStore.getAllKeys()) {
           this.services.keyValueStore.entries.delete(key);
+        }
         return this.restartAndVerify();
     }
   }

@@ -34,8 +34,9 @@ function createDetailsSchema(maxCount: number): z.ZodType<string[], ExperienceFo
     .superRefine((details, context) => {
       const filledIndexes = details.flatMap(({ text }, index) => (text ? [index] : []));
       const message = `Over the limit of ${MAX_COUNT.details} bullets. Merge or delete one`;
-      for (const index of filledIndexes.slice(maxCount))
+      for (const index of filledIndexes.slice(maxCount)) {
         context.addIssue({ code: 'custom', path: [index, 'text'], message });
+      }
     })
     .transform((details) => compact(details.map(({ text }) => text)));
 }

@@ -42,8 +42,9 @@ function verifyEntries(contentByName: ContentByName): ContentByName {
   for (const [name, expectedChecksum] of Object.entries(checksumByName)) {
     const content = getEntry(contentByName, name);
     const checksum = computeCrc32(content);
-    if (checksum !== expectedChecksum)
+    if (checksum !== expectedChecksum) {
       throw new Error(`CRC-32 of "${name}" is ${checksum}; expected ${expectedChecksum}`);
+    }
     verifiedContentByName.set(name, content);
   }
   return verifiedContentByName;

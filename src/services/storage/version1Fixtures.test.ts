@@ -13,8 +13,9 @@ const { coverLetters } = documentByKey.coverLetters;
 
 it('loads every document that version 1 stored', async () => {
   const services = createFakeServices();
-  for (const [key, document] of Object.entries(documentByKey))
+  for (const [key, document] of Object.entries(documentByKey)) {
     await services.keyValueStore.setItem(key, JSON.stringify(document));
+  }
 
   expect(await loadLibrary(services, buildSettings())).toEqual({
     resumeById: { [resume.id]: resume },

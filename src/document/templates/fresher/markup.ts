@@ -40,9 +40,11 @@ export function buildSectionBody(section: ContentSection, translation: Translati
   if (section.kind === 'skills') {
     return buildSkillGridBlocks(section.groups, SKILL_COLUMN_COUNT, (skill) => renderMeteredSkill(skill, getDotPath));
   }
-  if (section.kind === 'entries' && section.topic === 'education')
+  if (section.kind === 'entries' && section.topic === 'education') {
     return buildEducationTable(section.entries, translation);
-  if (section.kind === 'entries' && section.topic === 'experience')
+  }
+  if (section.kind === 'entries' && section.topic === 'experience') {
     return buildEntryBlocks(section.entries, renderOneLineHeader);
+  }
   return buildDefaultSectionBody(section);
 }

@@ -63,9 +63,9 @@ export function splitSentences(adText: string): Sentence[] {
   for (const [index, { rawText, heading }] of parts.entries()) {
     const text = removeBoilerplate(heading ? rawText.replace(heading.pattern, '') : rawText).trim();
     if (heading) section = heading.section;
-    else if (introducesRoleList(text, section))
+    else if (introducesRoleList(text, section)) {
       section = inferSection(text) === 'requirements' ? 'requirements' : 'duties';
-    else if (returnsToRole(text, section)) section = 'role';
+    } else if (returnsToRole(text, section)) section = 'role';
 
     const isJobTitle = index === 0 && !heading && text.length <= MAX_TITLE_LENGTH;
     if (text) sentences.push({ text, section: section === 'role' || isJobTitle ? inferSection(text) : section });
