@@ -4,7 +4,7 @@ import type { Resume } from '../../domain/resume/resumeSchema';
 import { isCustomSectionId, type SectionId, type SectionKey } from '../../domain/resume/sectionIds';
 import type { IconName } from '../AppIcon';
 
-export interface SectionLabels {
+interface SectionLabels {
   title: string;
   icon: IconName;
   /** What the section's count counts. */
