@@ -96,6 +96,12 @@ export const createSectionStylesheet: StylesheetFactory = (scaleFont) => css`
     margin-inline-start: -3.6mm;
   }
 
+  /* A zero flex basis spares the engine from computing the intrinsic widths of the text. */
+  .bullet > :last-child {
+    flex: 1;
+    min-width: 0;
+  }
+
   .skill-grid {
     display: grid;
     grid-template-columns: repeat(var(--column-count), minmax(0, 1fr));
