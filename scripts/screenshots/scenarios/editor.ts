@@ -14,7 +14,8 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await app.press('Show Hobbies', 'switch');
       await app.scrollToText('Add section');
       await capture('hidden-section');
-      await app.press('Reorder Languages');
+      // A browser follows a touch with a click, which can land on the new backdrop.
+      await app.getControl('Reorder Languages').click();
       await capture('move');
       await app.press('Move up');
       await app.press('Add section');

@@ -29,7 +29,6 @@ export const REVIEW_SCENARIOS: Scenario[] = [
       resumes: [{ ...SHOWCASE_RESUME, hiddenSections: ['skills'], jobDescription: JOB_AD }],
     },
     async run(app, capture) {
-      await capture('findings');
       await app.press('Job match', 'radio');
       await capture('match');
     },
