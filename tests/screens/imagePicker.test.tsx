@@ -31,7 +31,7 @@ describe('denied camera permission', () => {
 
     await pressButton('Continue without a signature');
 
-    expect(screen).toHavePathname('/');
+    expect(screen).toHavePathname('/resume/resume-1');
   });
 
   it('stays explained when the app returns without the permission', async () => {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 import { createFakeServices } from '../../dev/services.fake';
@@ -26,6 +27,25 @@ it.each(['/resume/unknown-id', '/unknown-route'])('leads from %s back to the Res
   expect(screen.getByText('No resumes yet')).toBeOnTheScreen();
 });
 
+it('returns to the Editor from a form that a link opened', async () => {
+  const resume = buildResume();
+  await renderApp({ resumes: [resume], url: `/resume/${resume.id}/headline` });
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Add section' })).toBeOnTheScreen();
+});
+
+it('does not call a linked resume missing while it is still being read', async () => {
+  const resume = buildResume();
+  const services = createFakeServices();
+  jest.spyOn(services.keyValueStore, 'getItem').mockReturnValue(new Promise(() => {}));
+
+  await renderApp({ services, resumes: [resume], url: `/resume/${resume.id}` });
+
+  expect(screen.queryByText('Resume not found')).toBeNull();
+});
+
 it('closes an open sheet, not its screen, on Android Back', async () => {
   const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
   const resume = buildResume();
@@ -36,6 +56,15 @@ it('closes an open sheet, not its screen, on Android Back', async () => {
 
   expect(isHandled).toBe(true);
   expect(screen.queryByText('Licenses and credentials')).toBeNull();
+});
+
+it('closes a dialog when its screen loses focus', async () => {
+  await renderApp({ url: '/settings' });
+  await pressButton('Delete all data');
+
+  await act(async () => router.navigate('/'));
+
+  expect(screen.queryByText('Delete all data?')).toBeNull();
 });
 
 describe('a render error', () => {

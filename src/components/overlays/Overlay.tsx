@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -35,6 +36,12 @@ export function Overlay({ onClose, isBackdropVisible = true, children }: Overlay
     onClose();
     return true;
   });
+
+  // A link can replace the screen beneath the overlay without unmounting it.
+  const isScreenFocused = useIsFocused();
+  useEffect(() => {
+    if (!isScreenFocused) onClose();
+  }, [isScreenFocused, onClose]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { PaperProvider } from 'react-native-paper';
 import { DARK_THEME } from '../../theme/themes';
 import { IosDatePicker } from './IosDatePicker';
@@ -12,11 +12,13 @@ const getNativePicker = () => screen.UNSAFE_getByType(DateTimePicker);
 
 beforeEach(async () => {
   jest.clearAllMocks();
-  render(
-    <PaperProvider theme={DARK_THEME}>
-      <IosDatePicker {...PROPS} />
-    </PaperProvider>,
-  );
+  renderRouter({
+    index: () => (
+      <PaperProvider theme={DARK_THEME}>
+        <IosDatePicker {...PROPS} />
+      </PaperProvider>
+    ),
+  });
   await screen.findByText('Date of birth');
 });
 

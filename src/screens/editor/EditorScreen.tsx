@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -17,7 +17,15 @@ import { MovableSections } from './MovableSections';
 import { PinnedSections } from './PinnedSections';
 import { SummaryCard } from './SummaryCard';
 
+/** Renders from its first focus on, so that it does not delay a screen that a deep link opens above it. */
 export function EditorScreen(): ReactNode {
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) setWasFocused(true);
+  return wasFocused && <Editor />;
+}
+
+function Editor(): ReactNode {
   const resume = useCurrentResume();
   const hasFailedSave = useSaveStatusStore(({ saveStatus }) => saveStatus === 'failed');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
