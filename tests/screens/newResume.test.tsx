@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import type { FakeServices } from '../../dev/services.fake';
 import { getTemplate } from '../../src/document/templates/registry';
+import { buildResume } from '../support/builders';
 import {
   advanceTime,
   fillField,
@@ -67,6 +68,16 @@ it("fills in the selected template's example text, without an identity", async (
   await pressButton('Create resume');
 
   expect(await listStoredResumes(services)).toMatchObject([{ personal: { headline, fullName: '', photoUri: null } }]);
+});
+
+it('adds an example as a new resume, and leaves an existing one unchanged', async () => {
+  const resume = buildResume();
+  const services = await renderApp({ url: '/new-resume?example=1', resumes: [resume] });
+
+  await fillField('Resume title', 'Example');
+  await pressButton('Create resume');
+
+  expect(await listStoredResumes(services)).toEqual([resume, expect.objectContaining({ title: 'Example' })]);
 });
 
 it('asks before discarding a typed title', async () => {
