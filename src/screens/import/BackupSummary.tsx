@@ -1,12 +1,11 @@
 import { format } from 'date-fns/format';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { IconName } from '../../components/AppIcon';
 import { IconAvatar } from '../../components/IconAvatar';
 import { LabeledGroup } from '../../components/LabeledGroup';
+import { DividedCard } from '../../components/lists/DividedCard';
 import { ListRow } from '../../components/lists/ListRow';
-import { RowDivider } from '../../components/lists/RowDivider';
 import { NoticeCard } from '../../components/NoticeCard';
-import { OutlinedCard } from '../../components/OutlinedCard';
 import { formatCount } from '../../domain/formatCount';
 import { listAddedDocuments, type ImportPlan, type PlannedDocument } from '../../services/imports/planImport';
 import { IMPORT_STATUS_LABELS } from './importStatusLabels';
@@ -31,19 +30,18 @@ export function BackupSummary({ plan, createdAt, imageCount }: BackupSummaryProp
       <DocumentGroup label="Resumes" icon="file-account-outline" documents={plan.resumes} />
       <DocumentGroup label="Cover letters" icon="email-outline" documents={plan.coverLetters} />
       <LabeledGroup label="Also in this backup">
-        <OutlinedCard>
+        <DividedCard>
           <ListRow
             title="Photos and signatures"
             subtitle={formatCount(imageCount, 'image')}
             leading={<IconAvatar icon="image-outline" tone={imageCount > 0 ? 'primary' : 'neutral'} />}
           />
-          <RowDivider />
           <ListRow
             title="Settings"
             subtitle={plan.settings ? 'Will be applied' : 'This phone keeps its own'}
             leading={<IconAvatar icon="cog-outline" tone={plan.settings ? 'primary' : 'neutral'} />}
           />
-        </OutlinedCard>
+        </DividedCard>
       </LabeledGroup>
     </>
   );
@@ -59,21 +57,19 @@ function DocumentGroup({ label, icon, documents }: DocumentGroupProps): ReactNod
   if (documents.length === 0) return null;
   return (
     <LabeledGroup label={label} hint={`${listAddedDocuments(documents).length} of ${documents.length} to add`}>
-      <OutlinedCard>
+      <DividedCard>
         {documents.slice(0, MAX_ROW_COUNT).map(({ document, status }, index) => (
-          <Fragment key={index}>
-            {index > 0 && <RowDivider />}
-            <ListRow
-              title={document.title}
-              subtitle={IMPORT_STATUS_LABELS[status]}
-              leading={status === 'duplicate' ? <IconAvatar icon="check" tone="neutral" /> : <IconAvatar icon={icon} />}
-            />
-          </Fragment>
+          <ListRow
+            key={index}
+            title={document.title}
+            subtitle={IMPORT_STATUS_LABELS[status]}
+            leading={status === 'duplicate' ? <IconAvatar icon="check" tone="neutral" /> : <IconAvatar icon={icon} />}
+          />
         ))}
         {documents.length > MAX_ROW_COUNT && (
           <ListRow title={`And ${documents.length - MAX_ROW_COUNT} more`} titleColor="onSurfaceVariant" />
         )}
-      </OutlinedCard>
+      </DividedCard>
     </LabeledGroup>
   );
 }

@@ -1,9 +1,9 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { IconAvatar } from '../../components/IconAvatar';
 import { LabeledGroup } from '../../components/LabeledGroup';
+import { DividedCard } from '../../components/lists/DividedCard';
 import { ListRow } from '../../components/lists/ListRow';
-import { RowDivider } from '../../components/lists/RowDivider';
 import { OutlinedCard } from '../../components/OutlinedCard';
 import { PageThumbnail } from '../../components/pages/PageThumbnail';
 import { ThumbnailRow } from '../../components/pages/ThumbnailRow';
@@ -54,21 +54,19 @@ function FilledSections({ resume }: { resume: Resume }): ReactNode {
   if (sectionIds.length === 0) return null;
   return (
     <LabeledGroup label="In this file" hint={formatCount(sectionIds.length, 'section')}>
-      <OutlinedCard>
-        {sectionIds.map((sectionId, index) => {
+      <DividedCard>
+        {sectionIds.map((sectionId) => {
           const { title, icon, unit } = getSectionLabels(resume, sectionId);
           return (
-            <Fragment key={sectionId}>
-              {index > 0 && <RowDivider />}
-              <ListRow
-                title={title}
-                subtitle={formatCount(countSectionContent(resume, sectionId), ...unit)}
-                leading={<IconAvatar icon={icon} />}
-              />
-            </Fragment>
+            <ListRow
+              key={sectionId}
+              title={title}
+              subtitle={formatCount(countSectionContent(resume, sectionId), ...unit)}
+              leading={<IconAvatar icon={icon} />}
+            />
           );
         })}
-      </OutlinedCard>
+      </DividedCard>
     </LabeledGroup>
   );
 }

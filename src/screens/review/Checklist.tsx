@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AppButton } from '../../components/controls/AppButton';
 import { LabeledGroup } from '../../components/LabeledGroup';
-import { RowDivider } from '../../components/lists/RowDivider';
-import { OutlinedCard } from '../../components/OutlinedCard';
+import { DividedCard } from '../../components/lists/DividedCard';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { useReviewFindings } from '../../hooks/useReviewFindings';
 import { ChecklistSummaryCard } from './ChecklistSummaryCard';
@@ -26,14 +25,11 @@ export function Checklist({ resume }: { resume: Resume }): ReactNode {
         />
       ) : (
         <LabeledGroup label="To fix" hint={String(findings.length)}>
-          <OutlinedCard>
+          <DividedCard>
             {findings.map((finding, index) => (
-              <Fragment key={index}>
-                {index > 0 && <RowDivider />}
-                <FindingRow resume={resume} finding={finding} />
-              </Fragment>
+              <FindingRow key={index} resume={resume} finding={finding} />
             ))}
-          </OutlinedCard>
+          </DividedCard>
         </LabeledGroup>
       )}
       <PassedChecks labels={passedLabels} isCollapsible={!isReady} />

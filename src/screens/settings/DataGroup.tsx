@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LabeledGroup } from '../../components/LabeledGroup';
-import { RowDivider } from '../../components/lists/RowDivider';
-import { OutlinedCard } from '../../components/OutlinedCard';
+import { DividedCard } from '../../components/lists/DividedCard';
 import { ActionSheet } from '../../components/overlays/ActionSheet';
 import { buildExportActions } from '../../components/overlays/buildExportActions';
 import { MAX_BACKUP_MEGABYTES } from '../../formats/backup/backupSchema';
@@ -46,7 +45,7 @@ export function DataGroup(): ReactNode {
 
   return (
     <LabeledGroup label="Your data">
-      <OutlinedCard>
+      <DividedCard>
         <SettingsRow
           icon="tray-arrow-up"
           title="Export a backup"
@@ -54,7 +53,6 @@ export function DataGroup(): ReactNode {
           isBusy={backup.activeMethod !== null}
           onPress={() => setOverlay('backup')}
         />
-        <RowDivider />
         <SettingsRow
           icon="folder-open-outline"
           title="Import a file"
@@ -62,7 +60,6 @@ export function DataGroup(): ReactNode {
           isBusy={isImporting}
           onPress={importFile}
         />
-        <RowDivider />
         <SettingsRow
           isDestructive
           icon="trash-can-outline"
@@ -70,7 +67,7 @@ export function DataGroup(): ReactNode {
           isBusy={deletion.isRunning}
           onPress={() => setOverlay('deleteAll')}
         />
-      </OutlinedCard>
+      </DividedCard>
       {overlay === 'backup' && (
         <ActionSheet
           title="Export a backup"

@@ -5,8 +5,8 @@ import { LabeledGroup } from '../../components/LabeledGroup';
 import { AppHeader } from '../../components/layout/AppHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { DividedCard } from '../../components/lists/DividedCard';
 import { ListRow } from '../../components/lists/ListRow';
-import { RowDivider } from '../../components/lists/RowDivider';
 import { OutlinedCard } from '../../components/OutlinedCard';
 import { SPACING } from '../../theme/tokens';
 import { FONT_NOTICES } from './fontNotices';
@@ -17,14 +17,11 @@ export function LicensesScreen(): ReactNode {
     <Screen header={<AppHeader title="Font licenses" />}>
       <ScreenScrollView>
         <LabeledGroup label="Text fonts">
-          <OutlinedCard>
-            {FONT_NOTICES.map(({ familyName, copyright }, index) => (
-              <Fragment key={familyName}>
-                {index > 0 && <RowDivider inset={SPACING.lg} />}
-                <ListRow title={familyName} subtitle={copyright} />
-              </Fragment>
+          <DividedCard dividerInset={SPACING.lg}>
+            {FONT_NOTICES.map(({ familyName, copyright }) => (
+              <ListRow key={familyName} title={familyName} subtitle={copyright} />
             ))}
-          </OutlinedCard>
+          </DividedCard>
         </LabeledGroup>
         <LabeledGroup label="SIL Open Font License" hint="Version 1.1">
           <OutlinedCard style={styles.license}>

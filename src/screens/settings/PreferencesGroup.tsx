@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SegmentedRow } from '../../components/controls/SegmentedRow';
 import { LabeledGroup } from '../../components/LabeledGroup';
-import { RowDivider } from '../../components/lists/RowDivider';
-import { OutlinedCard } from '../../components/OutlinedCard';
+import { DividedCard } from '../../components/lists/DividedCard';
 import { formatMonthValue, getMonthValue } from '../../domain/dates/monthValue';
 import { settingsSchema } from '../../domain/settings';
 import { updateSettings, useSettingsStore } from '../../store/settingsStore';
@@ -20,7 +19,7 @@ const PAPER_SIZE_OPTIONS = settingsSchema.shape.paperSize.options.map((value) =>
 
 export function PreferencesGroup(): ReactNode {
   const settings = useSettingsStore();
-  const [currentMonth] = useState(() => getMonthValue(new Date()));
+  const currentMonth = getMonthValue(new Date());
   const dateFormatOptions = settingsSchema.shape.dateFormat.options.map((value) => ({
     value,
     label: formatMonthValue(currentMonth, value),
@@ -28,7 +27,7 @@ export function PreferencesGroup(): ReactNode {
 
   return (
     <LabeledGroup label="Preferences">
-      <OutlinedCard>
+      <DividedCard dividerInset={SPACING.lg}>
         <SegmentedRow
           label="Theme"
           options={THEME_OPTIONS}
@@ -36,7 +35,6 @@ export function PreferencesGroup(): ReactNode {
           onChange={(themeMode) => updateSettings({ themeMode })}
           style={styles.row}
         />
-        <RowDivider inset={SPACING.lg} />
         <SegmentedRow
           label="Paper size"
           options={PAPER_SIZE_OPTIONS}
@@ -44,7 +42,6 @@ export function PreferencesGroup(): ReactNode {
           onChange={(paperSize) => updateSettings({ paperSize })}
           style={styles.row}
         />
-        <RowDivider inset={SPACING.lg} />
         <SegmentedRow
           label="Date format"
           options={dateFormatOptions}
@@ -52,9 +49,8 @@ export function PreferencesGroup(): ReactNode {
           onChange={(dateFormat) => updateSettings({ dateFormat })}
           style={styles.row}
         />
-        <RowDivider inset={SPACING.lg} />
         <AccentColorsRow />
-      </OutlinedCard>
+      </DividedCard>
     </LabeledGroup>
   );
 }
