@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useThemeColors } from '../theme/themes';
-import { RADIUS, SPACING } from '../theme/tokens';
-import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { RADIUS } from '../theme/tokens';
+import { StatusLine } from './StatusLine';
 
 const ANIMATION_DURATION_MS = 300;
 
@@ -36,12 +35,12 @@ export function CompletionBar({ label, progress, tone = 'primary' }: CompletionB
       aria-valuemax={100}
       style={styles.container}
     >
-      <View style={styles.labelRow}>
-        {isComplete && <AppIcon name="check-circle" size={16} color="secondary" />}
-        <AppText variant="labelMedium" color={isComplete ? 'secondary' : 'onSurface'} style={styles.label}>
-          {label}
-        </AppText>
-      </View>
+      <StatusLine
+        variant="labelMedium"
+        icon={isComplete ? 'check-circle' : undefined}
+        color={isComplete ? 'secondary' : 'onSurface'}
+        text={label}
+      />
       <View style={[styles.bar, { backgroundColor: trackColor }]}>
         <Animated.View style={[styles.bar, { backgroundColor: fillColor }, widthStyle]} />
       </View>
@@ -51,7 +50,5 @@ export function CompletionBar({ label, progress, tone = 'primary' }: CompletionB
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  label: { flexShrink: 1 },
   bar: { height: 4, borderRadius: RADIUS.full },
 });

@@ -9,6 +9,7 @@ import { IconAvatar } from '../../components/IconAvatar';
 import { getSectionHref } from '../../components/resume/getSectionHref';
 import { getSectionLabels } from '../../components/resume/sectionLabels';
 import { StoredImage } from '../../components/resume/StoredImage';
+import { StatusLine } from '../../components/StatusLine';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import type { SectionId } from '../../domain/resume/sectionIds';
 import { toggleSectionVisibility } from '../../domain/resume/sectionOperations';
@@ -74,12 +75,12 @@ export function SectionRow({ resume, sectionId, status, dragHandle, onLongPress 
             <AppText variant="titleSmall" color={isHidden ? 'onSurfaceVariant' : 'onSurface'}>
               {title}
             </AppText>
-            <View style={[styles.row, styles.status]}>
-              <AppIcon name={statusIcon} size={15} color={isHidden ? 'outline' : iconColor} />
-              <AppText variant="bodySmall" color={textColor} style={styles.fill}>
-                {statusText}
-              </AppText>
-            </View>
+            <StatusLine
+              icon={statusIcon}
+              iconColor={isHidden ? 'outline' : iconColor}
+              color={textColor}
+              text={statusText}
+            />
           </View>
           {sectionId === 'personal' && (
             <View style={styles.chevron}>
@@ -106,7 +107,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { minHeight: 60, gap: 14, paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
   text: { gap: 2 },
-  status: { gap: SPACING.xs },
   photo: { width: 40, height: 40, borderRadius: RADIUS.full },
   chevron: { paddingRight: SPACING.md },
 });

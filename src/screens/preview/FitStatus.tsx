@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppIcon, type IconName } from '../../components/AppIcon';
-import { AppText } from '../../components/AppText';
+import type { IconName } from '../../components/AppIcon';
+import { StatusLine } from '../../components/StatusLine';
 import type { FitResult } from '../../document/layout/pagedDocument';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ColorToken } from '../../theme/colors';
-import { SPACING } from '../../theme/tokens';
 
 function describeFit(fit: FitResult): { text: string; color: ColorToken; icon?: IconName } {
   switch (fit.status) {
@@ -25,17 +23,5 @@ export function FitStatus({ fit }: { fit: FitResult }): ReactNode {
   const { text, color, icon } = describeFit(fit);
   useAnnouncement(fit.status === 'off' ? undefined : text);
 
-  return (
-    <View style={styles.row}>
-      {icon && <AppIcon name={icon} size={16} color={color} />}
-      <AppText variant="bodySmall" color={color} style={styles.text}>
-        {text}
-      </AppText>
-    </View>
-  );
+  return <StatusLine icon={icon} color={color} text={text} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  text: { flex: 1 },
-});
