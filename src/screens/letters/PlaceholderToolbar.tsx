@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/AppText';
 import { AppChip } from '../../components/controls/AppChip';
-import { BottomActionBar } from '../../components/layout/BottomActionBar';
+import { KeyboardActionBar } from '../../components/layout/KeyboardActionBar';
 import { OverlineLabel } from '../../components/OverlineLabel';
 import { PLACEHOLDER_NAMES } from '../../domain/coverLetter/placeholders';
 import { useIsLargeFontScale } from '../../hooks/useIsLargeFontScale';
@@ -17,38 +16,34 @@ interface PlaceholderToolbarProps {
 
 /** The placeholder chips, at the bottom of the screen or on top of the keyboard. */
 export function PlaceholderToolbar({ onInsert, onLayout }: PlaceholderToolbarProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const hasCaptions = !useIsLargeFontScale();
 
   return (
-    // The offset moves the bar's bottom inset behind the keyboard.
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <BottomActionBar onLayout={onLayout} style={styles.bar}>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
-          {hasCaptions && <OverlineLabel label="Insert" />}
-          {PLACEHOLDER_NAMES.map((name) => (
-            <AppChip
-              key={name}
-              icon="plus"
-              label={`{${name}}`}
-              accessibilityLabel={`Insert {${name}}`}
-              onPress={() => onInsert(`{${name}}`)}
-            />
-          ))}
-        </ScrollView>
-        {hasCaptions && !isKeyboardVisible && (
-          <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.hint}>
-            Filled in when you send the letter
-          </AppText>
-        )}
-      </BottomActionBar>
-    </KeyboardStickyView>
+    <KeyboardActionBar onLayout={onLayout} style={styles.bar}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {hasCaptions && <OverlineLabel label="Insert" />}
+        {PLACEHOLDER_NAMES.map((name) => (
+          <AppChip
+            key={name}
+            icon="plus"
+            label={`{${name}}`}
+            accessibilityLabel={`Insert {${name}}`}
+            onPress={() => onInsert(`{${name}}`)}
+          />
+        ))}
+      </ScrollView>
+      {hasCaptions && !isKeyboardVisible && (
+        <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.hint}>
+          Filled in when you send the letter
+        </AppText>
+      )}
+    </KeyboardActionBar>
   );
 }
 

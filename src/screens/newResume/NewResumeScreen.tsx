@@ -2,8 +2,6 @@ import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { AppButton } from '../../components/controls/AppButton';
 import { SwitchRow } from '../../components/controls/SwitchRow';
@@ -14,7 +12,7 @@ import { useFormDraft } from '../../components/forms/useFormDraft';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useSingleSubmit } from '../../components/forms/useSingleSubmit';
 import { AppHeader } from '../../components/layout/AppHeader';
-import { BottomActionBar } from '../../components/layout/BottomActionBar';
+import { KeyboardActionBar } from '../../components/layout/KeyboardActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { createExampleResume } from '../../document/createExampleResume';
 import { DEFAULT_TEMPLATE } from '../../document/templates/registry';
@@ -34,7 +32,6 @@ const newResumeFormSchema = z.object({ title: titleSchema });
 
 export function NewResumeScreen(): ReactNode {
   const { example } = useLocalSearchParams<{ example?: string }>();
-  const insets = useSafeAreaInsets();
   const settings = useSettingsStore();
   const [template, setTemplate] = useState(DEFAULT_TEMPLATE);
   const [usesExample, setUsesExample] = useState(example === '1');
@@ -52,11 +49,9 @@ export function NewResumeScreen(): ReactNode {
   });
 
   const footer = (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <BottomActionBar>
-        <AppButton label="Create resume" onPress={handleSubmit} />
-      </BottomActionBar>
-    </KeyboardStickyView>
+    <KeyboardActionBar>
+      <AppButton label="Create resume" onPress={handleSubmit} />
+    </KeyboardActionBar>
   );
   return (
     <Screen header={<AppHeader leading="close" title="New resume" />} footer={footer}>

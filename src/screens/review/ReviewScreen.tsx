@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppButton } from '../../components/controls/AppButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { FormScrollView } from '../../components/forms/FormScrollView';
 import { AppHeader } from '../../components/layout/AppHeader';
-import { BottomActionBar } from '../../components/layout/BottomActionBar';
+import { KeyboardActionBar } from '../../components/layout/KeyboardActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { useCurrentResume } from '../../hooks/useCurrentResume';
 import { Checklist } from './Checklist';
@@ -22,18 +20,15 @@ const FOOTER_HEIGHT = 72;
 
 export function ReviewScreen(): ReactNode {
   const resume = useCurrentResume();
-  const insets = useSafeAreaInsets();
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('checklist');
   const adEditor = useJobAdEditor(resume);
   const jobMatchView = adEditor.isEditing ? 'adForm' : 'result';
   const view = tab === 'checklist' ? 'checklist' : jobMatchView;
 
   const footer = view === 'adForm' && (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <BottomActionBar>
-        <AppButton icon="text-search" label="Find keywords" onPress={adEditor.submitAd} />
-      </BottomActionBar>
-    </KeyboardStickyView>
+    <KeyboardActionBar>
+      <AppButton icon="text-search" label="Find keywords" onPress={adEditor.submitAd} />
+    </KeyboardActionBar>
   );
   return (
     <Screen header={<AppHeader title="Review" subtitle={resume.title} />} footer={footer}>
