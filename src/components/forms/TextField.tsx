@@ -6,8 +6,8 @@ import { SPACING } from '../../theme/tokens';
 import { TYPE_SCALE } from '../../theme/typography';
 import { FieldFooter } from './FieldFooter';
 import { FIELD_HEIGHT, FieldOutline } from './FieldOutline';
+import { isNearLimit } from './isNearLimit';
 
-const COUNTER_THRESHOLD_RATIO = 0.8;
 const LINE_HEIGHT = 22;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
@@ -53,7 +53,7 @@ export function TextField({
   const { length } = inputProps.value;
   const hasCounter =
     characterLimit !== undefined &&
-    (isCounterAlwaysVisible || inputProps.multiline || length >= characterLimit * COUNTER_THRESHOLD_RATIO);
+    (isCounterAlwaysVisible || inputProps.multiline || isNearLimit(length, characterLimit));
   const minHeight = getFieldHeight(minLineCount);
   const maxHeight = maxLineCount && getFieldHeight(maxLineCount);
 

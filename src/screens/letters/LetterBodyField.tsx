@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { FieldFooter } from '../../components/forms/FieldFooter';
+import { isNearLimit } from '../../components/forms/isNearLimit';
 import { useFormField } from '../../components/forms/useFormField';
 import type { FormOf } from '../../components/forms/useSchemaForm';
 import { OutlinedCard } from '../../components/OutlinedCard';
@@ -15,8 +16,6 @@ import { SPACING } from '../../theme/tokens';
 import { TYPE_SCALE } from '../../theme/typography';
 import { LetterStarterChips } from './LetterStarterChips';
 import type { SelectionProps } from './useCursorInsertion';
-
-const COUNTER_THRESHOLD = MAX_LENGTH.letterBody * 0.8;
 
 interface LetterBodyFieldProps {
   form: FormOf<typeof letterFormSchema>;
@@ -39,7 +38,10 @@ export function LetterBodyField({ form, selectionProps, onSelectStarter }: Lette
       <OutlinedCard style={errorMessage !== undefined && { borderColor: colors.error }}>
         <OverlineLabel label="Letter" hint={formatCount(countWords(value), 'word')} style={styles.label} />
         <View style={styles.status}>
-          <FieldFooter errorMessage={errorMessage} counter={value.length >= COUNTER_THRESHOLD ? counter : undefined} />
+          <FieldFooter
+            errorMessage={errorMessage}
+            counter={isNearLimit(counter.length, counter.limit) ? counter : undefined}
+          />
         </View>
         {value === '' && <LetterStarterChips onSelect={onSelectStarter} />}
         <TextInput

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FormCard } from '../../components/forms/FormCard';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { setFieldValue } from '../../components/forms/setFieldValue';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { EqualColumns } from '../../components/layout/EqualColumns';
 import { NotFoundScreen } from '../../components/NotFoundScreen';
@@ -21,7 +22,6 @@ import { useCursorInsertion } from './useCursorInsertion';
 
 const NEW_LETTER_ID = 'new';
 const EMPTY_VALUES: LetterFormValues = { title: '', addressee: '', company: '', body: '' };
-const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function LetterEditorScreen(): ReactNode {
   const { letterId } = useLocalSearchParams<{ letterId: string }>();
@@ -40,14 +40,14 @@ function LetterForm({ letter }: { letter: CoverLetter | undefined }): ReactNode 
 
   function handleInsert(placeholder: string): void {
     playHaptic('selection');
-    form.setValue('body', insertAtCursor(form.getValues('body'), placeholder), SET_VALUE_OPTIONS);
+    setFieldValue(form, 'body', insertAtCursor(form.getValues('body'), placeholder));
   }
 
   function handleSelectStarter(starter: LetterStarter): void {
     playHaptic('selection');
     resetSelection();
-    form.setValue('body', starter.body, SET_VALUE_OPTIONS);
-    if (form.getValues('title').trim() === '') form.setValue('title', `${starter.title} letter`, SET_VALUE_OPTIONS);
+    setFieldValue(form, 'body', starter.body);
+    if (form.getValues('title').trim() === '') setFieldValue(form, 'title', `${starter.title} letter`);
   }
 
   function handleSave(values: LetterFormValues): void {

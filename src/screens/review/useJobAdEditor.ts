@@ -2,6 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { setFieldValue } from '../../components/forms/setFieldValue';
 import { type FormOf, useSchemaForm } from '../../components/forms/useSchemaForm';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { jobAdFormSchema } from '../../domain/review/jobAdFormSchema';
@@ -28,7 +29,7 @@ export function useJobAdEditor({ id: resumeId, jobDescription: storedText }: Res
   const { runTask } = useExclusiveTask(() => 'Could not read the clipboard. Paste into the field instead.');
 
   function setFieldText(text: string): void {
-    form.setValue('jobDescription', text, { shouldDirty: true, shouldValidate: true });
+    setFieldValue(form, 'jobDescription', text);
   }
 
   function storeText(text: string): void {

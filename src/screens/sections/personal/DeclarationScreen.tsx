@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FormCard } from '../../../components/forms/FormCard';
+import { setFieldValue } from '../../../components/forms/setFieldValue';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { declarationFormSchema } from '../../../domain/forms/personalForms';
 import { DECLARATION_STARTERS } from '../../../domain/resume/starterTexts';
@@ -30,7 +31,7 @@ export function DeclarationScreen(): ReactNode {
         <StarterTextChips
           starters={DECLARATION_STARTERS}
           getText={() => form.getValues('declaration')}
-          setText={(text) => form.setValue('declaration', text, { shouldDirty: true, shouldValidate: true })}
+          setText={(text) => setFieldValue(form, 'declaration', text)}
         />
         <LineField
           form={form}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormCard } from '../../../components/forms/FormCard';
+import { setFieldValue } from '../../../components/forms/setFieldValue';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { objectiveFormSchema } from '../../../domain/forms/personalForms';
 import { MAX_LENGTH } from '../../../domain/limits';
@@ -30,7 +31,7 @@ export function ObjectiveScreen(): ReactNode {
         <StarterTextChips
           starters={OBJECTIVE_STARTERS}
           getText={() => form.getValues('objective')}
-          setText={(text) => form.setValue('objective', text, { shouldDirty: true, shouldValidate: true })}
+          setText={(text) => setFieldValue(form, 'objective', text)}
         />
       </FormCard>
     </PersonalFormScreen>

@@ -1,5 +1,6 @@
 import { useFieldArray } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { setFieldValue } from '../../../../components/forms/setFieldValue';
 import type { FormOf } from '../../../../components/forms/useSchemaForm';
 import type { MoveHandler } from '../../../../components/lists/buildMoveActions';
 import { normalizeBullet, type ExperienceFormSchema } from '../../../../domain/forms/experienceForm';
@@ -29,7 +30,7 @@ export function useBulletList(form: FormOf<ExperienceFormSchema>): BulletList {
   }
 
   function setBulletText(index: number, text: string): void {
-    form.setValue(`details.${index}.text`, text, { shouldDirty: true, shouldValidate: true });
+    setFieldValue(form, `details.${index}.text`, text);
   }
 
   function startNextBullet(index: number): void {
