@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../domain/images/geometry';
 
 /** Returns a view's size, which is zero until its first layout, and the `onLayout` handler that tracks it. */
 export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {

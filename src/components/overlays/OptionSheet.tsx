@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import { RadioRows, type RadioOption } from '../lists/RadioRows';
 import { BottomSheet } from './BottomSheet';
 
-export type SheetOption<Value> = RadioOption<Value>;
-
 interface OptionSheetProps<Value> {
   title: string;
   subtitle?: string;
-  options: readonly SheetOption<Value>[];
+  options: readonly RadioOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   onClose: () => void;

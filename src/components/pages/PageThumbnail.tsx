@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
-import { PAPER_BY_SIZE } from '../../document/layout/paper';
 import { hasFullName } from '../../domain/resume/sectionContent';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
@@ -10,6 +9,7 @@ import { useSettingsStore } from '../../store/settingsStore';
 import { PageFrame } from './PageFrame';
 import { PageSkeleton } from './PageSkeleton';
 import { StaticPageView } from './StaticPageView';
+import { usePageHeight } from './usePageHeight';
 
 interface PageThumbnailProps {
   /** Must keep its identity between renders; each new object renders the page again. */
@@ -21,8 +21,7 @@ interface PageThumbnailProps {
 /** The live first page of `resume` over a skeleton. Its web view exists only while visible on the focused screen. */
 export function PageThumbnail({ resume, width, isVisible = true }: PageThumbnailProps): ReactNode {
   const isFocused = useIsFocused();
-  const paper = PAPER_BY_SIZE[useSettingsStore((settings) => settings.paperSize)];
-  const height = Math.round((width * paper.heightPx) / paper.widthPx);
+  const height = usePageHeight(width);
   const hasName = hasFullName(resume);
 
   return (

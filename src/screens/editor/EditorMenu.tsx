@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { OptionSheet, type SheetOption } from '../../components/overlays/OptionSheet';
+import type { RadioOption } from '../../components/lists/RadioRows';
+import { OptionSheet } from '../../components/overlays/OptionSheet';
 import { ResumeMenu } from '../../components/resume/ResumeMenu';
 import type { DocumentLanguage, Resume } from '../../domain/resume/resumeSchema';
 import { updateResume } from '../../store/resumeStore';
 
-const LANGUAGE_OPTIONS: SheetOption<DocumentLanguage>[] = [
+const LANGUAGE_OPTIONS: RadioOption<DocumentLanguage>[] = [
   { value: 'en', label: 'English' },
   { value: 'de', label: 'German', description: 'Deutsch' },
   { value: 'fr', label: 'French', description: 'Français' },

@@ -5,11 +5,10 @@ import Animated, { clamp, FadeIn, useAnimatedStyle, type SharedValue } from 'rea
 import { PageFrame } from '../../components/pages/PageFrame';
 import { PageSkeleton } from '../../components/pages/PageSkeleton';
 import { StaticPageView } from '../../components/pages/StaticPageView';
+import { usePageHeight } from '../../components/pages/usePageHeight';
 import type { PagedDocument } from '../../document/layout/pagedDocument';
-import { PAPER_BY_SIZE } from '../../document/layout/paper';
 import { renderPreviewHtml } from '../../document/render/renderPreviewHtml';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useSettingsStore } from '../../store/settingsStore';
 import { useThemeColors } from '../../theme/themes';
 import { SPACING } from '../../theme/tokens';
 import { usePreviewBackdrop } from './usePreviewBackdrop';
@@ -36,11 +35,10 @@ export function PreviewPages({ document, headerHeight, sheet }: PreviewPagesProp
   const colors = useThemeColors();
   const isFocused = useIsFocused();
   const backgroundColor = colors[usePreviewBackdrop()];
-  const paper = PAPER_BY_SIZE[useSettingsStore((settings) => settings.paperSize)];
   const { width } = useWindowDimensions();
   const [{ height }, handleLayout] = useLayoutSize();
   const pageWidth = width - 2 * GUTTER;
-  const pageHeight = Math.round((pageWidth * paper.heightPx) / paper.widthPx);
+  const pageHeight = usePageHeight(pageWidth);
   const firstPageHeight = pageHeight + 2 * GUTTER;
 
   const page = useMemo(

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ChipRow } from '../../components/controls/ChipRow';
 import { OutlinedCard } from '../../components/OutlinedCard';
 import { formatCount } from '../../domain/formatCount';
 import { useThemeColors } from '../../theme/themes';
@@ -37,7 +38,7 @@ export function KeywordCard({ title, tone, count, hint, children }: KeywordCardP
           {hint}
         </AppText>
       )}
-      <View style={styles.chips}>{children}</View>
+      <ChipRow>{children}</ChipRow>
     </OutlinedCard>
   );
 }
@@ -46,5 +47,4 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: SPACING.lg, paddingBottom: 10 },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   badge: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADIUS.badge },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

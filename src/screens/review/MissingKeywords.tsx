@@ -5,6 +5,8 @@ import { AppChip } from '../../components/controls/AppChip';
 import { NoticeCard } from '../../components/NoticeCard';
 import { getSectionHref } from '../../components/resume/getSectionHref';
 import { MAX_COUNT } from '../../domain/limits';
+import { getRemainingCapacity } from '../../domain/resume/listOperations';
+import { SKILLS_SECTION } from '../../domain/resume/listSections';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { toggleSectionVisibility } from '../../domain/resume/sectionOperations';
 import { updateResume } from '../../store/resumeStore';
@@ -15,7 +17,7 @@ import { KeywordChip } from './KeywordChip';
 /** The keywords that the page lacks. A notice explains when tapping one could not put it on the page. */
 export function MissingKeywords({ resume, keywords }: { resume: Resume; keywords: string[] }): ReactNode {
   const isSkillsHidden = resume.hiddenSections.includes('skills');
-  const isSkillsFull = resume.skills.length >= MAX_COUNT.skills;
+  const isSkillsFull = getRemainingCapacity(resume, SKILLS_SECTION) === 0;
   const canAdd = !isSkillsHidden && !isSkillsFull;
 
   function renderChip(keyword: string): ReactNode {
