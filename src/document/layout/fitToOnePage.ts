@@ -35,13 +35,21 @@ async function findLargestFit(
   return (await findLargestFit(layoutEngine, document, scales.slice(0, middleIndex))) ?? candidate;
 }
 
+async function findOnePageLayout(
+  layoutEngine: LayoutEngine,
+  normalLayout: PagedDocument,
+): Promise<PagedDocument | null> {
+  if (normalLayout.pageCount === 1) return normalLayout;
+  const scales = listSmallerScales(normalLayout);
+  // A document of over two pages rarely fits, which the smallest scale shows without a search.
+  if (normalLayout.pageCount > 2 && !(await findLargestFit(layoutEngine, normalLayout, scales.slice(-1)))) return null;
+  return findLargestFit(layoutEngine, normalLayout, scales);
+}
+
 /** Shrinks `document` just enough for one page. A document that cannot fit keeps its normal layout. */
 export async function fitToOnePage(layoutEngine: LayoutEngine, document: FlowDocument): Promise<PagedDocument> {
   const normalLayout = await paginateDocument(layoutEngine, document);
-  const fittedLayout =
-    normalLayout.pageCount === 1
-      ? normalLayout
-      : await findLargestFit(layoutEngine, document, listSmallerScales(document));
+  const fittedLayout = await findOnePageLayout(layoutEngine, normalLayout);
   if (!fittedLayout) return { ...normalLayout, fit: { status: 'tooLong' }, hasShortSecondPage: false };
   return {
     ...fittedLayout,
