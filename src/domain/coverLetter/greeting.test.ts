@@ -52,6 +52,16 @@ describe('applyGreeting', () => {
     expect(addressLetter('Dear Ms Ito,\n\nText', '', 'Ms Ito')).toBe('Dear Hiring Manager,\n\nText');
   });
 
+  it('replaces a German greeting whose addressee was cleared with genericGreeting', () => {
+    const options = { addressee: '', savedAddressee: 'Frau Weber', salutation: '', genericGreeting: 'Guten Tag,' };
+
+    expect(applyGreeting('Sehr geehrte Frau Weber,\n\nText', options)).toBe('Guten Tag,\n\nText');
+  });
+
+  it('removes a cleared greeting in a language that has no genericGreeting', () => {
+    expect(addressLetter('尊敬的王经理：\n\n正文', '', '王经理')).toBe('正文');
+  });
+
   it('inserts the addressee "$&" as typed', () => {
     expect(addressLetter('Dear Hiring Manager,\n\nText', '$&')).toBe('Dear $&,\n\nText');
   });

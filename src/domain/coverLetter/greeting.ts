@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 /** Whom the starters greet. */
 export const GENERIC_ADDRESSEE = 'Hiring Manager';
 
@@ -35,16 +37,24 @@ interface GreetingOptions {
   savedAddressee: string;
   /** Opens an added greeting, such as "Dear". */
   salutation: string;
+  /** Replaces a greeting that is not English once its addressee is cleared. Without it, that greeting is removed. */
+  genericGreeting?: string;
 }
 
 /** Makes `body` greet `addressee`: adds a missing greeting, or replaces the saved or generic addressee in it. */
-export function applyGreeting(body: string, { addressee, savedAddressee, salutation }: GreetingOptions): string {
+export function applyGreeting(
+  body: string,
+  { addressee, savedAddressee, salutation, genericGreeting }: GreetingOptions,
+): string {
   const greeting = findGreeting(body);
   if (!greeting) return addressee ? `${salutation} ${addressee},\n\n${body}` : body;
 
   const greetedName = findGreetedName(greeting, savedAddressee);
-  const isAlreadyAddressed = addressee === savedAddressee && greetedName !== GENERIC_ADDRESSEE;
+  const isAlreadyAddressed = greetedName === GENERIC_ADDRESSEE ? addressee === '' : addressee === savedAddressee;
   if (!greetedName || isAlreadyAddressed) return body;
+  if (!addressee && !ENGLISH_GREETING_PATTERN.test(greeting)) {
+    return compact([genericGreeting, removeGreeting(body)]).join('\n\n');
+  }
   const nameIndex = greeting.lastIndexOf(greetedName);
   return body.slice(0, nameIndex) + (addressee || GENERIC_ADDRESSEE) + body.slice(nameIndex + greetedName.length);
 }

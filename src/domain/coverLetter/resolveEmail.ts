@@ -23,11 +23,12 @@ export function getAddressedLetterBody(
 ): string | null {
   const letter = findSelectedLetter(values, coverLetters);
   if (!letter) return null;
-  const { salutation } = MAIL_PHRASES_BY_LANGUAGE[resume.documentLanguage];
+  const { salutation, genericGreeting } = MAIL_PHRASES_BY_LANGUAGE[resume.documentLanguage];
   return applyGreeting(letter.body, {
     addressee: values.addressee.trim(),
     savedAddressee: letter.addressee,
     salutation,
+    genericGreeting,
   });
 }
 
