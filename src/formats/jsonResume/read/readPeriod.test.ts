@@ -38,3 +38,13 @@ it('does not mark a certificate without an expiry date as current', () => {
 
   expect(resume.customSections[0]?.entries).toMatchObject([{ startMonth: '2024-05', current: false }]);
 });
+
+it.each([
+  ['2019', false, 0],
+  ['Present', true, 0],
+  ['2019', true, 1],
+])('gives the end date %j with current %j %i notes', (endDate, current, noteCount) => {
+  expect(
+    importJson({ work: [{ name: 'Acme', endDate, current }] }).notes.filter(({ kind }) => kind === 'omitted'),
+  ).toHaveLength(noteCount);
+});

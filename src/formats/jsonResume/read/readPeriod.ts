@@ -11,17 +11,19 @@ const PRESENT_PATTERN = /^(?:present|current|currently|now|ongoing|today|to date
 export function readPeriod(item: FieldReader, keys: PeriodKeys): Period {
   const startMonth = convertToMonthValue(item.readLine(keys.start), item.notes);
   const endText = item.readLine(keys.end);
-  if (PRESENT_PATTERN.test(endText)) return { startMonth, endMonth: null, current: true };
-
-  const endMonth = convertToMonthValue(endText, item.notes);
-  if (endMonth === null) {
+  if (endText === '') {
     const current = item.readValue('current', (value) => (typeof value === 'boolean' ? value : undefined));
-    return { startMonth, endMonth, current: current ?? (keys.isOpenEnded && startMonth !== null) };
+    return { startMonth, endMonth: null, current: current ?? (keys.isOpenEnded && startMonth !== null) };
   }
-  if (startMonth !== null && isMonthBefore(endMonth, startMonth)) {
+
+  const current = PRESENT_PATTERN.test(endText);
+  // A flag that contradicts the end date stays unread, so it is reported.
+  item.readValue('current', (value) => (value === current ? value : undefined));
+  const endMonth = current ? null : convertToMonthValue(endText, item.notes);
+  if (startMonth !== null && endMonth !== null && isMonthBefore(endMonth, startMonth)) {
     item.notes.addNote('review', 'Dates that end before they start', `${startMonth} to ${endMonth}`);
   }
-  return { startMonth, endMonth, current: false };
+  return { startMonth, endMonth, current };
 }
 
 function convertToMonthValue(text: string, notes: NoteCollector): string | null {
