@@ -32,8 +32,9 @@ export function removeDraft(draftId: DraftId): void {
   useDraftStore.setState(({ draftByKey }) => ({ draftByKey: omit(draftByKey, [buildDraftKey(draftId)]) }));
 }
 
-export function removeDraftsOfOwner(ownerId: string): void {
-  const keyPrefix = buildDraftKey({ ownerId, formName: '' });
+/** Removes each draft of `ownerId` whose form name starts with `formNamePrefix`. */
+export function removeDraftsOfOwner(ownerId: string, formNamePrefix = ''): void {
+  const keyPrefix = buildDraftKey({ ownerId, formName: formNamePrefix });
   const { draftByKey } = useDraftStore.getState();
   const ownedKeys = Object.keys(draftByKey).filter((key) => key.startsWith(keyPrefix));
   useDraftStore.setState({ draftByKey: omit(draftByKey, ownedKeys) });

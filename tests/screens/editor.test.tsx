@@ -1,4 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { getItemDraftId } from '../../src/screens/sections/items/itemRoute';
+import { getDraft, saveDraft } from '../../src/store/draftStore';
 import { buildCustomSection, buildExperience, buildResume, type ResumeOverrides } from '../support/builders';
 import { fillField, pressButton, pressControl, readStoredResume, renderApp } from '../support/renderApp';
 
@@ -102,6 +104,19 @@ describe('added sections', () => {
     await pressButton('Delete');
 
     expect((await readResume()).customSections).toEqual([]);
+  });
+
+  it('removes the entry drafts of a deleted section', async () => {
+    const section = buildCustomSection({ preset: 'references' });
+    await openEditor({ id: 'resume-1', customSections: [section] });
+    const draftId = getItemDraftId('resume-1', section.id, 'new');
+    saveDraft(draftId, { title: 'Dana' });
+
+    fireEvent(screen.getByRole('button', { name: 'References' }), 'longPress');
+    await pressButton('Delete section');
+    await pressButton('Delete');
+
+    expect(getDraft(draftId)).toBeUndefined();
   });
 });
 

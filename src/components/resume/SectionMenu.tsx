@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { isCustomSectionId, type MovableSectionId } from '../../domain/resume/sectionIds';
 import { removeCustomSection } from '../../domain/resume/sectionOperations';
+import { removeDraftsOfOwner } from '../../store/draftStore';
 import { updateResume } from '../../store/resumeStore';
 import { ActionSheet } from '../overlays/ActionSheet';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
@@ -34,6 +35,7 @@ export function SectionMenu({ resume, sectionId, leadingActions, onDelete, onClo
         confirmLabel="Delete"
         onConfirm={() => {
           updateResume(resume.id, (current) => removeCustomSection(current, sectionId));
+          removeDraftsOfOwner(resume.id, `${sectionId}-`);
           onDelete?.();
         }}
         onClose={onClose}
