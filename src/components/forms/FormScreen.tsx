@@ -5,7 +5,7 @@ import type { DraftId } from '../../store/draftStore';
 import { AppHeader } from '../layout/AppHeader';
 import { HeaderButton } from '../layout/HeaderButton';
 import { Screen } from '../layout/Screen';
-import { navigateBack } from '../navigateBack';
+import { navigateBack } from '../navigation/navigateBack';
 import { DiscardGuard } from './DiscardGuard';
 import { FormScrollView } from './FormScrollView';
 import { RestoredDraftNotice } from './RestoredDraftNotice';

@@ -6,7 +6,7 @@ import { useThemeColors } from '../../theme/themes';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { AppIconButton } from '../controls/AppIconButton';
-import { navigateBack } from '../navigateBack';
+import { navigateBack } from '../navigation/navigateBack';
 
 interface AppHeaderProps extends PropsWithChildren {
   title: string;

@@ -6,7 +6,7 @@ import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { AppIconButton } from '../../components/controls/AppIconButton';
 import { IconAvatar } from '../../components/IconAvatar';
-import { getSectionHref } from '../../components/resume/getSectionHref';
+import { getSectionHref } from '../../components/navigation/getSectionHref';
 import { getSectionLabels } from '../../components/resume/sectionLabels';
 import { StoredImage } from '../../components/resume/StoredImage';
 import { StatusLine } from '../../components/StatusLine';

@@ -10,7 +10,7 @@ import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { AppHeader } from '../../components/layout/AppHeader';
 import { BottomActionBar } from '../../components/layout/BottomActionBar';
 import { Screen } from '../../components/layout/Screen';
-import { navigateBack } from '../../components/navigateBack';
+import { navigateBack } from '../../components/navigation/navigateBack';
 import { createEmailDefaults, createEmailFormSchema, type EmailFormValues } from '../../domain/coverLetter/emailForm';
 import { resolveEmail } from '../../domain/coverLetter/resolveEmail';
 import { useCoverLetters } from '../../hooks/useCoverLetters';

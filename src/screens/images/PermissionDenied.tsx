@@ -4,7 +4,7 @@ import { AppButton } from '../../components/controls/AppButton';
 import { EmptyState } from '../../components/EmptyState';
 import { AppHeader } from '../../components/layout/AppHeader';
 import { Screen } from '../../components/layout/Screen';
-import { navigateBack } from '../../components/navigateBack';
+import { navigateBack } from '../../components/navigation/navigateBack';
 import { BadgedPageIllustration } from '../../components/pages/BadgedPageIllustration';
 import { SECTION_LABELS } from '../../components/resume/sectionLabels';
 import { getTemplate } from '../../document/templates/registry';

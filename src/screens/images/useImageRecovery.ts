@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { getSectionHref } from '../../components/resume/getSectionHref';
+import { getSectionHref } from '../../components/navigation/getSectionHref';
 import { useServices } from '../../hooks/useServices';
 import { purgeTemporaryImages } from '../../services/images/purgeTemporaryImages';
 import type { Services } from '../../services/Services';

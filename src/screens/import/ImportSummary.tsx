@@ -6,7 +6,7 @@ import { AppHeader } from '../../components/layout/AppHeader';
 import { BottomActionBar } from '../../components/layout/BottomActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import { navigateBack } from '../../components/navigateBack';
+import { navigateBack } from '../../components/navigation/navigateBack';
 import { NoticeCard } from '../../components/NoticeCard';
 import { formatCount } from '../../domain/formatCount';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';

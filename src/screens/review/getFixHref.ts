@@ -1,4 +1,4 @@
-import { getSectionHref } from '../../components/resume/getSectionHref';
+import { getSectionHref } from '../../components/navigation/getSectionHref';
 import type { FixTarget } from '../../domain/review/finding';
 import { getItemHref } from '../sections/items/itemRoute';
 

@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { Fragment, useState, type ReactNode } from 'react';
-import { getSectionHref } from '../../../components/resume/getSectionHref';
+import { getSectionHref } from '../../../components/navigation/getSectionHref';
 import type { ListItem } from '../../../domain/resume/itemSchemas';
 import { getRemainingCapacity } from '../../../domain/resume/listOperations';
 import {

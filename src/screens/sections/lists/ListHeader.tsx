@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { AppHeader } from '../../../components/layout/AppHeader';
 import { HeaderButton } from '../../../components/layout/HeaderButton';
-import { navigateBack } from '../../../components/navigateBack';
+import { navigateBack } from '../../../components/navigation/navigateBack';
 import type { SheetAction } from '../../../components/overlays/SheetActions';
 import { getSectionLabels } from '../../../components/resume/sectionLabels';
 import type { ListItem } from '../../../domain/resume/itemSchemas';

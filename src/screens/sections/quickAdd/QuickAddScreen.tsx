@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { navigateBack } from '../../../components/navigateBack';
+import { navigateBack } from '../../../components/navigation/navigateBack';
 import { planQuickAdd, type QuickAddPlan } from '../../../domain/forms/planQuickAdd';
 import type { ListItem } from '../../../domain/resume/itemSchemas';
 import { useCurrentResume } from '../../../hooks/useCurrentResume';

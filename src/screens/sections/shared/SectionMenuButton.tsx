@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { AppIconButton } from '../../../components/controls/AppIconButton';
 import { buildMoveActions } from '../../../components/lists/buildMoveActions';
-import { navigateBack } from '../../../components/navigateBack';
+import { navigateBack } from '../../../components/navigation/navigateBack';
 import type { SheetAction } from '../../../components/overlays/SheetActions';
 import { getSectionLabels } from '../../../components/resume/sectionLabels';
 import { SectionMenu } from '../../../components/resume/SectionMenu';
