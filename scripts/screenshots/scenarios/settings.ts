@@ -57,8 +57,6 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
       });
       await app.waitForText('In this file');
       await capture('summary');
-      await app.scrollToText(/Not imported|Check after importing|Adjusted to fit/);
-      await capture('notes');
       await app.press('Close');
       await app.chooseFile('Import', { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Notes') });
       await capture('unsupported-file');

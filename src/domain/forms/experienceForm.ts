@@ -49,7 +49,7 @@ export function createExperienceFormSchema(savedDetailCount: number): Experience
       company: createLineSchema().min(1, 'Enter the company'),
       location: nullableLineSchema,
       ...periodSchema.shape,
-      startMonth: periodSchema.shape.startMonth.refine(Boolean, 'Choose a start'),
+      startMonth: periodSchema.shape.startMonth.refine(Boolean, 'Choose a start date'),
       summary: createMultilineSchema(MAX_LENGTH.detail).transform(convertEmptyToNull),
       details: createDetailsSchema(Math.max(MAX_COUNT.details, savedDetailCount)),
     })

@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1, gap: 2 },
