@@ -16,8 +16,8 @@ import { FullNameGate } from './FullNameGate';
 import { PdfScreen } from './PdfScreen';
 import { PreviewHeaderActions } from './PreviewHeaderActions';
 import { PreviewMenu } from './PreviewMenu';
-import { ResumeStyleSheet } from './ResumeStyleSheet';
-import { useStyleSheetState } from './useStyleSheetState';
+import { StyleOptionsSheet } from './StyleOptionsSheet';
+import { useStyleOptionsSheet } from './useStyleOptionsSheet';
 
 const TITLE = 'Preview';
 
@@ -34,10 +34,10 @@ function ResumePreview(): ReactNode {
   const resume = useCurrentResume();
   const settings = useSettingsStore();
   const isFocused = useIsFocused();
-  const styleSheet = useStyleSheetState();
+  const optionsSheet = useStyleOptionsSheet();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // The Style sheet and the template chooser change the resume on every tap, so printing waits until they close.
-  const pdf = useResumePdf(resume, { shouldPrint: isFocused && !styleSheet.isOpen });
+  const pdf = useResumePdf(resume, { shouldPrint: isFocused && !optionsSheet.isOpen });
   const fileExport = useDocumentExport();
   // The resume must not change while an export waits for its file.
   const isExporting = fileExport.activeMethod !== null;
@@ -45,17 +45,17 @@ function ResumePreview(): ReactNode {
   function handleFit(): void {
     if (isExporting) return;
     updateResume(resume.id, (current) => changeStyle(current, { fitToOnePage: true }));
-    styleSheet.openSheet();
+    optionsSheet.openSheet();
   }
 
   function handleFormatExport(method: ExportMethod, format: ExportFormat): void {
     void fileExport.exportFile(method, () => exportResumeAs(services, resume, settings, format));
   }
 
-  const headerActions = !styleSheet.isOpen && (
+  const headerActions = !optionsSheet.isOpen && (
     <PreviewHeaderActions
       isDisabled={isExporting}
-      onOpenStyle={styleSheet.openSheet}
+      onOpenStyle={optionsSheet.openSheet}
       onOpenMenu={() => setIsMenuOpen(true)}
     />
   );
@@ -67,13 +67,13 @@ function ResumePreview(): ReactNode {
   );
   return (
     <>
-      <PdfScreen title={TITLE} pdf={pdf} headerActions={headerActions} footer={footer} sheet={styleSheet} />
-      {styleSheet.isOpen && (
-        <ResumeStyleSheet
+      <PdfScreen title={TITLE} pdf={pdf} headerActions={headerActions} footer={footer} sheet={optionsSheet} />
+      {optionsSheet.isOpen && (
+        <StyleOptionsSheet
           resume={resume}
           fit={pdf.document?.fit ?? { status: 'off' }}
-          topPosition={styleSheet.topPosition}
-          onClose={styleSheet.closeSheet}
+          topPosition={optionsSheet.topPosition}
+          onClose={optionsSheet.closeSheet}
         />
       )}
       {isMenuOpen && (

@@ -11,19 +11,19 @@ import { SPACING } from '../../theme/tokens';
 
 const ALMOST_READY_FINDING_COUNT = 4;
 
-function getVerdict(findingCount: number, passedShare: number): string {
+function getVerdict(findingCount: number, passedRatio: number): string {
   if (findingCount === 0) return 'Ready to send';
-  return findingCount <= ALMOST_READY_FINDING_COUNT && passedShare > 2 / 3 ? 'Almost ready' : 'Not ready yet';
+  return findingCount <= ALMOST_READY_FINDING_COUNT && passedRatio > 2 / 3 ? 'Almost ready' : 'Not ready yet';
 }
 
 export function ChecklistSummaryCard({ resume, result }: { resume: Resume; result: ChecklistResult }): ReactNode {
   const { findings, passedLabels, checkCount } = result;
-  const passedShare = passedLabels.length / checkCount;
+  const passedRatio = passedLabels.length / checkCount;
   return (
     <OutlinedCard>
       <ThumbnailRow thumbnail={<PageThumbnail resume={resume} width={76} />}>
         <AppText role="heading" variant="titleLarge">
-          {getVerdict(findings.length, passedShare)}
+          {getVerdict(findings.length, passedRatio)}
         </AppText>
         <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.subtitle}>
           Checked on this phone
@@ -31,7 +31,7 @@ export function ChecklistSummaryCard({ resume, result }: { resume: Resume; resul
         <CompletionBar
           tone="success"
           label={`${passedLabels.length} of ${checkCount} checks passed`}
-          progress={passedShare}
+          progress={passedRatio}
         />
       </ThumbnailRow>
     </OutlinedCard>

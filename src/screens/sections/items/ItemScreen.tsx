@@ -18,9 +18,9 @@ import { SectionNotFoundScreen } from '../shared/SectionNotFoundScreen';
 import { AchievementForm } from './AchievementForm';
 import { CustomEntryForm } from './CustomEntryForm';
 import { EducationForm } from './EducationForm';
+import { ExperienceForm } from './experience/ExperienceForm';
 import type { ItemFormProps } from './ItemFormScreen';
 import { NEW_ITEM_ID } from './itemRoute';
-import { JobForm } from './job/JobForm';
 import { LanguageForm } from './LanguageForm';
 import { ProjectForm } from './ProjectForm';
 
@@ -46,7 +46,7 @@ export function ItemScreen(): ReactNode {
 
   switch (sectionId) {
     case 'experience':
-      return renderItem(EXPERIENCE_SECTION, (props) => <JobForm {...props} />);
+      return renderItem(EXPERIENCE_SECTION, (props) => <ExperienceForm {...props} />);
     case 'education':
       return renderItem(EDUCATION_SECTION, (props) => <EducationForm {...props} />);
     case 'projects':

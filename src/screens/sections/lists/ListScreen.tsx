@@ -16,7 +16,7 @@ import {
   describeAchievement,
   describeCustomEntry,
   describeEducation,
-  describeJob,
+  describeExperience,
   describeLanguage,
   describeProject,
 } from './describeItems';
@@ -26,7 +26,7 @@ export function ListScreen(): ReactNode {
   const { sectionId } = useLocalSearchParams<{ sectionId: string }>();
   switch (sectionId) {
     case 'experience':
-      return <CardList section={EXPERIENCE_SECTION} describeItem={describeJob} />;
+      return <CardList section={EXPERIENCE_SECTION} describeItem={describeExperience} />;
     case 'education':
       return <CardList section={EDUCATION_SECTION} describeItem={describeEducation} />;
     case 'projects':

@@ -27,7 +27,7 @@ export interface ItemDetails {
 
 export type ItemDescriber<Item> = (item: Item, context: FormatContext) => ItemDetails;
 
-export function describeJob(job: Experience, context: FormatContext): ItemDetails {
+export function describeExperience(job: Experience, context: FormatContext): ItemDetails {
   const note = job.details.length > 0 ? formatCount(job.details.length, 'bullet').replace(' ', NO_BREAK_SPACE) : null;
   return { subtitle: job.company, note, period: formatPeriod(job, context) };
 }

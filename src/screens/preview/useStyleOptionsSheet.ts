@@ -5,13 +5,13 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { OVERLAY_EXIT_DURATION_MS } from '../../components/overlays/Overlay';
 import type { CoveringSheet } from './PreviewPages';
 
-interface StyleSheetState extends CoveringSheet {
+interface StyleOptionsSheetState extends CoveringSheet {
   openSheet: () => void;
   closeSheet: () => void;
 }
 
 /** The sheet starts open when the route has `?sheet=style`. */
-export function useStyleSheetState(): StyleSheetState {
+export function useStyleOptionsSheet(): StyleOptionsSheetState {
   const { sheet } = useLocalSearchParams<{ sheet?: string }>();
   const [isOpen, setIsOpen] = useState(sheet === 'style');
   const closedPosition = useWindowDimensions().height;

@@ -8,9 +8,9 @@ import { LineField } from '../../fields/LineField';
 import { PeriodFields } from '../../period/PeriodFields';
 import { ItemFormScreen, type ItemFormProps } from '../ItemFormScreen';
 import { BulletsCard } from './BulletsCard';
-import { JobSummaryField } from './JobSummaryField';
+import { ExperienceSummaryField } from './ExperienceSummaryField';
 
-export function JobForm({ section, item }: ItemFormProps<Experience>): ReactNode {
+export function ExperienceForm({ section, item }: ItemFormProps<Experience>): ReactNode {
   const form = useSchemaForm(createExperienceFormSchema(item.details.length), getExperienceFormValues(item));
 
   return (
@@ -56,7 +56,7 @@ export function JobForm({ section, item }: ItemFormProps<Experience>): ReactNode
           returnKeyType="done"
         />
         <PeriodFields currentLabel="I currently work here" isStartRequired />
-        <JobSummaryField form={form} />
+        <ExperienceSummaryField form={form} />
       </FormCard>
       <BulletsCard form={form} />
     </ItemFormScreen>

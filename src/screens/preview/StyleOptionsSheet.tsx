@@ -34,14 +34,14 @@ const SPACING_OPTIONS: SegmentOption<ResumeStyle['spacing']>[] = [
   { value: 'airy', label: 'Airy' },
 ];
 
-interface ResumeStyleSheetProps {
+interface StyleOptionsSheetProps {
   resume: Resume;
   fit: FitResult;
   topPosition: SharedValue<number>;
   onClose: () => void;
 }
 
-export function ResumeStyleSheet({ resume, fit, topPosition, onClose }: ResumeStyleSheetProps): ReactNode {
+export function StyleOptionsSheet({ resume, fit, topPosition, onClose }: StyleOptionsSheetProps): ReactNode {
   const settings = useSettingsStore();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
 

@@ -7,7 +7,7 @@ import { FormCardButton } from '../../fields/FormCardButton';
 import { ParagraphField } from '../../fields/ParagraphField';
 
 /** A button until the job has a summary or the user asks for one. */
-export function JobSummaryField({ form }: { form: FormOf<ExperienceFormSchema> }): ReactNode {
+export function ExperienceSummaryField({ form }: { form: FormOf<ExperienceFormSchema> }): ReactNode {
   const hasSummary = useWatch({ control: form.control, name: 'summary', compute: (summary) => summary !== '' });
   const [isEditing, setIsEditing] = useState(false);
   // Save focuses errors in registration order, so the field registers before it is shown.
