@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { BackHandler } from 'react-native';
 import { createFakeServices } from '../../dev/services.fake';
 import { buildResume } from '../support/builders';
+import { mockBackButton } from '../support/mockBackButton';
 import { pressButton, pressControl, renderApp } from '../support/renderApp';
 
 it('marks the open tab as selected', async () => {
@@ -47,12 +47,12 @@ it('does not call a linked resume missing while it is still being read', async (
 });
 
 it('closes an open sheet, not its screen, on Android Back', async () => {
-  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBackButton = mockBackButton();
   const resume = buildResume();
   await renderApp({ resumes: [resume], url: `/resume/${resume.id}` });
   await pressButton('Add section');
 
-  const isHandled = await act(async () => addListenerSpy.mock.lastCall[1]());
+  const isHandled = await pressBackButton();
 
   expect(isHandled).toBe(true);
   expect(screen.queryByText('Licenses and credentials')).toBeNull();

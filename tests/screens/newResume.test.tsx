@@ -1,9 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import type { FakeServices } from '../../dev/services.fake';
 import { getTemplate } from '../../src/document/templates/registry';
 import { buildResume } from '../support/builders';
 import {
-  advanceTime,
+  doublePressButton,
   fillField,
   pressButton,
   pressControl,
@@ -41,11 +41,8 @@ it('describes the selected template', async () => {
 it('creates one empty resume on a double tap', async () => {
   const services = await renderApp({ url: '/new-resume' });
   await fillField('Resume title', 'Sales CV');
-  const createButton = screen.getByRole('button', { name: 'Create resume' });
 
-  fireEvent.press(createButton);
-  fireEvent.press(createButton);
-  await advanceTime(0);
+  await doublePressButton('Create resume');
 
   expect(await listStoredResumes(services)).toMatchObject([{ title: 'Sales CV', experience: [] }]);
 });

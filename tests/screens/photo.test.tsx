@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
+import { SLOW_MODE_DELAY_MS } from '../../dev/standInModes';
 import {
   EXISTING_PATHS,
   readStoredImage,
@@ -6,9 +7,7 @@ import {
   renderImageScreen,
   renderWithExistingImage,
 } from '../support/imageScreens';
-import { advanceTime, pressButton } from '../support/renderApp';
-
-const SLOW_PROCESSING_MS = 3000;
+import { advanceTime, doublePressButton, pressButton } from '../support/renderApp';
 
 it.each(['Camera', 'Gallery'])('stores a picture from %s as a 600 px square JPEG at quality 0.8', async (source) => {
   const services = await renderImageScreen('photo');
@@ -23,11 +22,8 @@ it.each(['Camera', 'Gallery'])('stores a picture from %s as a 600 px square JPEG
 
 it('launches the picker once on a double tap', async () => {
   const services = await renderImageScreen('photo');
-  const cameraButton = screen.getByRole('button', { name: 'Camera' });
 
-  fireEvent.press(cameraButton);
-  fireEvent.press(cameraButton);
-  await advanceTime(0);
+  await doublePressButton('Camera');
 
   expect(services.imagePicker.launchedSources).toEqual(['camera']);
 });
@@ -69,7 +65,7 @@ it('deletes the temporary files when the screen closes during processing', async
 
   await pressButton('Gallery');
   await pressButton('Back');
-  await advanceTime(SLOW_PROCESSING_MS);
+  await advanceTime(SLOW_MODE_DELAY_MS);
 
   expect(services.cacheFiles.listAllPaths()).toEqual([]);
 });

@@ -1,7 +1,15 @@
-import { fireEvent, act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { SLOW_MODE_DELAY_MS } from '../../dev/standInModes';
 import { buildResume } from '../support/builders';
-import { advanceTime, fillField, pressButton, pressControl, renderApp, waitForWrites } from '../support/renderApp';
+import {
+  advanceTime,
+  doublePressButton,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  waitForWrites,
+} from '../support/renderApp';
 import { renderResumeRoute } from '../support/renderResumeRoute';
 
 async function changeFullName(fullName: string) {
@@ -24,13 +32,8 @@ describe('Share', () => {
   it('tapped twice while printing waits for the one print and shares once', async () => {
     const { pdfPrinter, shareSheet } = await renderResumeRoute('preview', { modes: { pdfPrinter: 'slow' } });
     const shareFile = jest.spyOn(shareSheet, 'shareFile');
-    const shareButton = screen.getByRole('button', { name: 'Share' });
 
-    // Both presses arrive before the button renders as busy.
-    act(() => {
-      fireEvent.press(shareButton);
-      fireEvent.press(shareButton);
-    });
+    await doublePressButton('Share');
     await advanceTime(SLOW_MODE_DELAY_MS);
 
     expect(pdfPrinter.requests).toHaveLength(1);

@@ -6,6 +6,7 @@ import { SCHEMA_VERSION } from '../../src/domain/schemaVersion';
 import type { Settings } from '../../src/domain/settings';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { useSnackbarStore } from '../../src/store/snackbarStore';
+import { NOW } from './builders';
 
 const WRITE_DEBOUNCE_MS = 500;
 
@@ -17,7 +18,7 @@ interface RenderAppOptions {
   services?: FakeServices;
 }
 
-/** Stores the given documents and launches the app at `url` through its real routes, with fake timers. */
+/** Stores the given documents and launches the app at `url` through its real routes, with fake timers set to `NOW`. */
 export async function renderApp({
   url = '/',
   resumes = [],
@@ -31,6 +32,7 @@ export async function renderApp({
   if (settings) entries.set('settings', JSON.stringify(settings));
   useSnackbarStore.setState(useSnackbarStore.getInitialState());
 
+  jest.useFakeTimers({ now: NOW });
   renderRouter('./app', {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
@@ -66,6 +68,16 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+/** Presses a button twice before the app renders the result of the first press. */
+export async function doublePressButton(name: string) {
+  const button = screen.getByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(0);
 }
 
 /** Replaces the text of the field with this label, then leaves the field. */

@@ -1,15 +1,14 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 import type { Resume } from '../../src/domain/resume/resumeSchema';
-import { buildResume, NOW, type ResumeOverrides } from './builders';
+import { buildResume, type ResumeOverrides } from './builders';
 import { advanceTime, pressButton, pressControl, readStoredResume, renderApp } from './renderApp';
 
-/** Opens the Editor of a new resume, then the section with `title`. The clock is set to `NOW`. */
+/** Opens the Editor of a new resume, then the section with `title`. */
 export async function openSection(title: string, overrides: ResumeOverrides = {}, otherResumes: Resume[] = []) {
   const resume = buildResume(overrides);
   const editorUrl = `/resume/${resume.id}`;
   const services = await renderApp({ resumes: [resume, ...otherResumes], url: editorUrl });
-  jest.setSystemTime(NOW);
   getFocusMock().mockClear();
   await pressButton(title);
   return { services, editorUrl, readResume: () => readStoredResume(services, resume.id) };

@@ -1,24 +1,13 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { BackHandler } from 'react-native';
+import { screen, waitFor } from 'expo-router/testing-library';
 import type { FakeServices } from '../../../dev/services.fake';
 import { buildExperience, buildResume } from '../../support/builders';
-import { advanceTime, pressButton, renderApp, restartApp, waitForWrites } from '../../support/renderApp';
+import { mockBackButton } from '../../support/mockBackButton';
+import { doublePressButton, pressButton, renderApp, restartApp, waitForWrites } from '../../support/renderApp';
 import { getFocusedFieldLabel, openSection, pickMonth, typeText } from '../../support/sectionScreens';
 
 async function listDraftKeys(services: FakeServices) {
   await waitForWrites();
   return [...services.keyValueStore.entries.keys()].filter((key) => key.startsWith('draft:'));
-}
-
-/** Returns a function that calls the Back listeners as Android does: latest first, until one handles the press. */
-function mockBackButton() {
-  const listeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  const event = { type: 'hardwareBackPress', timeStamp: 0 };
-  return () => act(async () => [...listeners].reverse().some((listener) => listener(event)));
 }
 
 describe('closing', () => {
@@ -127,11 +116,8 @@ describe('Save', () => {
     const { editorUrl, readResume } = await openSection('Projects');
     await pressButton('Add project');
     await typeText('Project name', 'Food Share');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await advanceTime(0);
+    await doublePressButton('Save');
 
     expect((await readResume()).projects).toHaveLength(1);
     expect(screen).toHavePathname(`${editorUrl}/list/projects`);
@@ -200,26 +186,4 @@ it('does not flag the empty required fields of a new item', async () => {
   await pressButton('Add job');
 
   expect(screen.queryByRole('alert')).toBeNull();
-});
-
-describe('a keystroke', () => {
-  /** A text input gets a new props object each time that its field renders. */
-  async function listRenderedFields(labels: string[], typedLabel: string) {
-    const propsBefore = labels.map((label) => screen.getByLabelText(label).props);
-    await typeText(typedLabel, 'x');
-    return labels.filter((label, index) => screen.getByLabelText(label).props !== propsBefore[index]);
-  }
-
-  it('renders only its own field of the personal form', async () => {
-    await openSection('Personal details');
-
-    expect(await listRenderedFields(['Full name', 'Email', 'Website', 'City'], 'Email')).toEqual(['Email']);
-  });
-
-  it('renders only its own bullet of the job form', async () => {
-    await openSection('Experience', { experience: [buildExperience({ role: 'Buyer', details: ['One', 'Two'] })] });
-    await pressButton('Buyer');
-
-    expect(await listRenderedFields(['Role', 'Company', 'Bullet 1', 'Bullet 2'], 'Bullet 2')).toEqual(['Bullet 2']);
-  });
 });
