@@ -1,4 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { FlatList } from 'react-native';
+import { removeCoverLetter, saveCoverLetter } from '../../src/store/coverLetterStore';
 import { buildCoverLetter } from '../support/builders';
 import { fillField, pressButton, renderApp, restartApp, waitForWrites } from '../support/renderApp';
 
@@ -18,7 +20,9 @@ describe('the list', () => {
   it('shows the company, the edit date and the text after the greeting on a card', async () => {
     await renderApp({ url: '/letters', coverLetters: [letter] });
 
-    expect(screen.getByRole('button', { name: 'Product roles' })).toHaveTextContent(/AcmeEdited [^D]+I admire Acme\.$/);
+    expect(screen.getByRole('button', { name: 'Product roles' })).toHaveTextContent(
+      /AcmeEdited today, \d\d:\d\dI admire Acme\.$/,
+    );
   });
 
   it('shows a created letter after a restart', async () => {
@@ -53,6 +57,16 @@ describe('the list', () => {
 
     expect(screen.getByRole('button', { name: 'Product roles (copy)' })).toBeOnTheScreen();
     expect(screen.getByText('2 on this phone')).toBeOnTheScreen();
+  });
+
+  it('labels the New letter button again after a scrolled list was emptied', async () => {
+    await renderApp({ url: '/letters', coverLetters: [letter] });
+    fireEvent.scroll(screen.UNSAFE_getByType(FlatList), { nativeEvent: { contentOffset: { y: 200 } } });
+
+    await act(async () => removeCoverLetter(letter.id));
+    await act(async () => saveCoverLetter(letter));
+
+    expect(screen.getByText('New letter')).toBeOnTheScreen();
   });
 
   it.each([

@@ -30,6 +30,8 @@ export function DocumentListScreen<Item extends { id: string }>(props: DocumentL
   const [isScrolled, setIsScrolled] = useState(false);
   const [viewability, setViewability] = useState<{ viewableItems: ViewToken<Item>[] }>();
   const isEmpty = items.length === 0;
+  // The empty state unmounts the list, whose replacement starts at the top without a scroll event.
+  if (isEmpty && isScrolled) setIsScrolled(false);
 
   function isIndexVisible(index: number): boolean {
     return viewability?.viewableItems.some((token) => token.index === index) ?? index < INITIAL_CARD_COUNT;
