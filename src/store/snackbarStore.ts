@@ -13,7 +13,7 @@ export interface SnackbarMessage {
 interface SnackbarState {
   /** Disappears after a timeout. */
   transientMessage: SnackbarMessage | null;
-  /** Shown whenever there is no transient message, until it is set to `null`. */
+  /** Shown below any transient message, until it is set to `null`. */
   persistentMessage: SnackbarMessage | null;
 }
 
