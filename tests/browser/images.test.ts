@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from 'playwright-core';
 import { DOCUMENT_ROOT_URI } from '../../dev/fakeDisk';
+import { getButton } from '../../scripts/preview/getButton';
 import type { ImageKind } from '../../src/domain/images/imageKind';
 import { dragByTouch } from '../../scripts/preview/dragByTouch';
 import { chooseFile } from '../../scripts/preview/fileTransfers';
@@ -19,10 +20,6 @@ const COLOR_NAME_BY_CHANNELS: Record<string, string> = { 100: 'red', '010': 'gre
 const RESUME = buildResume();
 
 const openPreview = setUpPreview();
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function openSection(kind: ImageKind) {
   return openPreview({ resumes: [RESUME], route: `/resume/${RESUME.id}/${kind}`, hasTouch: true });

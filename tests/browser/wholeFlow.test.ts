@@ -1,13 +1,10 @@
 import type { Page } from 'playwright-core';
+import { getButton } from '../../scripts/preview/getButton';
 import { readPdf } from '../pdf/support/readPdf';
 import { downloadFile } from '../../scripts/preview/fileTransfers';
 import { setUpPreview } from '../support/browser/setUpPreview';
 
 const openPreview = setUpPreview();
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function createLetter(page: Page) {
   await page.getByRole('tab', { name: 'Cover Letters' }).click();
