@@ -1,7 +1,10 @@
+const { availableParallelism } = require('node:os');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // Packages that React Native resolves to ES modules, which Jest cannot load untransformed.
 const ES_MODULE_PACKAGES = ['immer', '@gorhom'];
+
+const MAX_WORKER_COUNT = 6;
 
 const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/output/', '<rootDir>/dist/', '<rootDir>/dev/dist/'],
@@ -32,6 +35,9 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // A worker retains memory from each screen test file, and would exhaust Node's heap without a restart.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('node', ['<rootDir>/{src,dev,scripts,tests}/**/*.test.ts', '!**/tests/{pdf,browser,webkit}/**']),
     createNativeProject('ios'),

@@ -18,6 +18,17 @@ describe('section rows', () => {
     expect(screen.getAllByText('Not added')).toHaveLength(12);
   });
 
+  it.each([
+    ['Personal details', 'Name and contact'],
+    ['Experience', 'No jobs yet'],
+  ])('opens %s from its row', async (title, expectedText) => {
+    await openEditor();
+
+    await pressButton(title);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('counts the items of a list section', async () => {
     await openEditor({ experience: [buildExperience(), buildExperience()] });
 

@@ -1,16 +1,23 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
+import { getSectionHref } from '../../src/components/navigation/getSectionHref';
+import { getSectionLabels } from '../../src/components/resume/sectionLabels';
 import type { Resume } from '../../src/domain/resume/resumeSchema';
+import { PINNED_SECTION_KEYS } from '../../src/domain/resume/sectionIds';
 import { buildResume, type ResumeOverrides } from './builders';
 import { advanceTime, pressButton, pressControl, readStoredResume, renderApp } from './renderApp';
 
-/** Opens the Editor of a new resume, then the section with `title`. */
+/** Launches the app at the section with `title` of a new resume. The Editor is beneath it. */
 export async function openSection(title: string, overrides: ResumeOverrides = {}, otherResumes: Resume[] = []) {
   const resume = buildResume(overrides);
   const editorUrl = `/resume/${resume.id}`;
-  const services = await renderApp({ resumes: [resume, ...otherResumes], url: editorUrl });
+  const sectionId = [...PINNED_SECTION_KEYS, ...resume.sectionOrder].find(
+    (id) => getSectionLabels(resume, id).title === title,
+  );
+  if (!sectionId) throw new Error(`The resume has no section with title "${title}"`);
+
   getFocusMock().mockClear();
-  await pressButton(title);
+  const services = await renderApp({ resumes: [resume, ...otherResumes], url: getSectionHref(resume.id, sectionId) });
   return { services, editorUrl, readResume: () => readStoredResume(services, resume.id) };
 }
 
