@@ -21,6 +21,8 @@ export function createExampleResume(
   });
   return {
     ...resume,
+    // An example fills an A4 page, and Letter is 18 mm shorter.
+    style: settings.paperSize === 'Letter' ? { ...resume.style, spacing: 'tight' } : resume.style,
     personal: { ...resume.personal, ...example.personal },
     experience: example.experience.map((job) => createItem({ ...job, summary: null })),
     education: example.education.map(createItem),
