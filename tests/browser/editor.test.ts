@@ -1,5 +1,6 @@
 import { dragByTouch } from '../../scripts/preview/dragByTouch';
 import { setUpPreview } from '../support/browser/setUpPreview';
+import { waitUntilOpen } from '../support/browser/waitUntilOpen';
 import { buildResume } from '../support/builders';
 
 const ROW_HEIGHT = 60;
@@ -37,6 +38,7 @@ it('closes a sheet by a downward swipe', async () => {
   const page = await openEditor();
   await page.getByRole('button', { name: 'Add section' }).tap();
   const sheetTitle = page.getByRole('heading', { name: 'Add section' });
+  await waitUntilOpen(sheetTitle);
 
   await dragByTouch(sheetTitle, { y: 300 });
 

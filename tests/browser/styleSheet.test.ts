@@ -1,4 +1,5 @@
 import { setUpPreview } from '../support/browser/setUpPreview';
+import { waitUntilOpen } from '../support/browser/waitUntilOpen';
 import { buildResume } from '../support/builders';
 
 const openPreview = setUpPreview();
@@ -12,8 +13,7 @@ it('shrinks the first page to stay above the Style sheet on a small phone', asyn
   });
   const doneButton = page.getByRole('button', { name: 'Done' });
 
-  // A trial click waits until the sheet has stopped moving.
-  await doneButton.click({ trial: true });
+  await waitUntilOpen(doneButton);
 
   const [pageBottom, sheetContentTop] = await Promise.all([
     page
