@@ -3,6 +3,11 @@ import type { Resume } from '../domain/resume/resumeSchema';
 import { useAsyncValue } from './useAsyncValue';
 import { useServices } from './useServices';
 
+export interface MissingImages {
+  photo: boolean;
+  signature: boolean;
+}
+
 function useIsFileMissing(path: string | null): boolean {
   const { documentFiles } = useServices();
   const isFileMissing = useCallback(
@@ -14,6 +19,6 @@ function useIsFileMissing(path: string | null): boolean {
 }
 
 /** Reports each image that `resume` refers to although its file does not exist. */
-export function useMissingImages({ personal }: Resume): { photo: boolean; signature: boolean } {
+export function useMissingImages({ personal }: Resume): MissingImages {
   return { photo: useIsFileMissing(personal.photoUri), signature: useIsFileMissing(personal.signatureUri) };
 }

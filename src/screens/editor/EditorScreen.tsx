@@ -10,6 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { hasFullName } from '../../domain/resume/sectionContent';
 import { useCurrentResume } from '../../hooks/useCurrentResume';
+import { useMissingImages } from '../../hooks/useMissingImages';
 import { useSaveStatusStore } from '../../store/saveStatusStore';
 import { AddSectionControl } from './AddSectionControl';
 import { EditorMenu } from './EditorMenu';
@@ -27,6 +28,7 @@ export function EditorScreen(): ReactNode {
 
 function Editor(): ReactNode {
   const resume = useCurrentResume();
+  const missingImages = useMissingImages(resume);
   const hasFailedSave = useSaveStatusStore(({ saveStatus }) => saveStatus === 'failed');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const canPreview = hasFullName(resume);
@@ -56,8 +58,8 @@ function Editor(): ReactNode {
     <Screen header={header} footer={footer}>
       <ScreenScrollView>
         <SummaryCard resume={resume} />
-        <PinnedSections resume={resume} />
-        <MovableSections resume={resume} />
+        <PinnedSections resume={resume} missingImages={missingImages} />
+        <MovableSections resume={resume} missingImages={missingImages} />
         <AddSectionControl resume={resume} />
       </ScreenScrollView>
       {isMenuOpen && <EditorMenu resume={resume} onClose={() => setIsMenuOpen(false)} />}

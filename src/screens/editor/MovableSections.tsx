@@ -8,13 +8,17 @@ import { buildMoveActions } from '../../components/lists/buildMoveActions';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import type { MovableSectionId } from '../../domain/resume/sectionIds';
 import { moveSection } from '../../domain/resume/sectionOperations';
-import { useMissingImages } from '../../hooks/useMissingImages';
+import type { MissingImages } from '../../hooks/useMissingImages';
 import { updateResume } from '../../store/resumeStore';
 import { getSectionStatus } from './getSectionStatus';
 import { SectionRow } from './SectionRow';
 
-export function MovableSections({ resume }: { resume: Resume }): ReactNode {
-  const missingImages = useMissingImages(resume);
+interface MovableSectionsProps {
+  resume: Resume;
+  missingImages: MissingImages;
+}
+
+export function MovableSections({ resume, missingImages }: MovableSectionsProps): ReactNode {
   const [menuSectionId, setMenuSectionId] = useState<MovableSectionId | null>(null);
   const { sectionOrder } = resume;
 

@@ -3,12 +3,16 @@ import { LabeledGroup } from '../../components/LabeledGroup';
 import { DividedCard } from '../../components/lists/DividedCard';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { PINNED_SECTION_KEYS } from '../../domain/resume/sectionIds';
-import { useMissingImages } from '../../hooks/useMissingImages';
+import type { MissingImages } from '../../hooks/useMissingImages';
 import { getSectionStatus } from './getSectionStatus';
 import { SectionRow } from './SectionRow';
 
-export function PinnedSections({ resume }: { resume: Resume }): ReactNode {
-  const missingImages = useMissingImages(resume);
+interface PinnedSectionsProps {
+  resume: Resume;
+  missingImages: MissingImages;
+}
+
+export function PinnedSections({ resume, missingImages }: PinnedSectionsProps): ReactNode {
   return (
     <LabeledGroup label="Top of the page" hint="Always first">
       <DividedCard>

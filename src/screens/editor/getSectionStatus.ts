@@ -3,17 +3,14 @@ import { formatCount } from '../../domain/formatCount';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { countSectionContent, hasFullName } from '../../domain/resume/sectionContent';
 import type { SectionId } from '../../domain/resume/sectionIds';
+import type { MissingImages } from '../../hooks/useMissingImages';
 
 export interface SectionStatus {
   state: 'empty' | 'complete' | 'flagged';
   text: string;
 }
 
-export function getSectionStatus(
-  resume: Resume,
-  sectionId: SectionId,
-  missingImages: { photo: boolean; signature: boolean },
-): SectionStatus {
+export function getSectionStatus(resume: Resume, sectionId: SectionId, missingImages: MissingImages): SectionStatus {
   if (sectionId === 'personal' && !hasFullName(resume)) return { state: 'flagged', text: 'Full name is required' };
 
   const count = countSectionContent(resume, sectionId);
