@@ -1,8 +1,8 @@
 // Captures every screen and state. Run it with `npm run screenshots -- [--filter name] [--viewport 360x640] [--audit]`.
 import { limitAsync } from 'es-toolkit';
+import { runWithPreview } from '../preview/runWithPreview';
 import { captureScenario, OUTPUT_DIRECTORY } from './captureScenario';
 import { parseScreenshotOptions, type Viewport } from './parseScreenshotOptions';
-import { runWithPreview } from './runWithPreview';
 import type { Scenario } from './scenario';
 import { EDITOR_SCENARIOS } from './scenarios/editor';
 import { FORM_SCENARIOS } from './scenarios/forms';

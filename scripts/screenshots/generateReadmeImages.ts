@@ -2,9 +2,9 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import type { Browser } from 'playwright-core';
 import { TEMPLATES } from '../../src/document/templates/registry';
+import { runWithPreview } from '../preview/runWithPreview';
 import { openApp } from './openApp';
 import { renderGallery, type Figure } from './renderGallery';
-import { runWithPreview } from './runWithPreview';
 import { JOB_AD } from './seedData';
 import { takeStableScreenshot } from './takeStableScreenshot';
 
