@@ -1,35 +1,24 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { createFakeKeyValueStore } from '../../dev/keyValueStore.fake';
+import { writeSeedData, type SeedData } from '../../dev/seed/writeSeedData';
 import { createFakeServices, type FakeServices } from '../../dev/services.fake';
-import type { CoverLetter } from '../../src/domain/coverLetter/coverLetterSchema';
-import type { Resume } from '../../src/domain/resume/resumeSchema';
-import { SCHEMA_VERSION } from '../../src/domain/schemaVersion';
-import type { Settings } from '../../src/domain/settings';
+import { createStandInModes } from '../../dev/standInModes';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { useSnackbarStore } from '../../src/store/snackbarStore';
 import { NOW } from './builders';
 
 const WRITE_DEBOUNCE_MS = 500;
 
-interface RenderAppOptions {
+interface RenderAppOptions extends SeedData {
   url?: string;
-  resumes?: Resume[];
-  coverLetters?: CoverLetter[];
-  settings?: Settings;
   services?: FakeServices;
 }
 
 /** Stores the given documents and launches the app at `url` through its real routes, with fake timers set to `NOW`. */
-export async function renderApp({
-  url = '/',
-  resumes = [],
-  coverLetters,
-  settings,
-  services = createFakeServices(),
-}: RenderAppOptions = {}) {
-  const { entries } = services.keyValueStore;
-  for (const resume of resumes) entries.set(`resume:${resume.id}`, JSON.stringify(resume));
-  if (coverLetters) entries.set('coverLetters', JSON.stringify({ schemaVersion: SCHEMA_VERSION, coverLetters }));
-  if (settings) entries.set('settings', JSON.stringify(settings));
+export async function renderApp({ url = '/', services = createFakeServices(), ...seedData }: RenderAppOptions = {}) {
+  // A second store over the same entries keeps seeding out of the test's failure modes and recorded writes.
+  const keyValueStore = createFakeKeyValueStore(createStandInModes(), services.keyValueStore.entries);
+  await writeSeedData({ ...services, keyValueStore }, seedData);
   useSnackbarStore.setState(useSnackbarStore.getInitialState());
 
   jest.useFakeTimers({ now: NOW });
