@@ -8,6 +8,12 @@ it('reports a file from dev/', () => {
   expect(findBundleProblems(1000, ['/src/AppRoot.tsx', '/dev/ads.fake.ts'])).toEqual(['It contains /dev/ads.fake.ts']);
 });
 
+it('reports a second icon font', () => {
+  expect(findBundleProblems(1000, ['/src/AppRoot.tsx', '/node_modules/icons/MaterialSymbols.ttf'])).toEqual([
+    'It contains the unused font MaterialSymbols.ttf',
+  ]);
+});
+
 it('reports a bundle above 8 MB', () => {
   expect(findBundleProblems(8_000_001, ['/src/AppRoot.tsx'])).toEqual([expect.stringContaining('exceeds')]);
 });
