@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { launchChromium } from './chromium/launchChromium';
+import type { Browser } from 'playwright-core';
+import { runWithChromium } from './chromium/runWithChromium';
 
 const ICON_DIRECTORY = path.join(__dirname, '../assets/icons');
 
@@ -23,19 +24,14 @@ const ICONS = [
 ];
 
 /** Renders every app icon and the splash image from `icon.svg`. */
-async function generateIcons(): Promise<void> {
+async function generateIcons(browser: Browser): Promise<void> {
   const svg = await readFile(path.join(ICON_DIRECTORY, 'icon.svg'), 'utf8');
-  const browser = await launchChromium();
-  try {
-    const page = await browser.newPage();
-    for (const { fileName, sizePx, css } of ICONS) {
-      await page.setViewportSize({ width: sizePx, height: sizePx });
-      await page.setContent(`<style>body { margin: 0; } svg { display: block; } ${css}</style>${svg}`);
-      await page.screenshot({ path: path.join(ICON_DIRECTORY, fileName), omitBackground: true });
-    }
-  } finally {
-    await browser.close();
+  const page = await browser.newPage();
+  for (const { fileName, sizePx, css } of ICONS) {
+    await page.setViewportSize({ width: sizePx, height: sizePx });
+    await page.setContent(`<style>body { margin: 0; } svg { display: block; } ${css}</style>${svg}`);
+    await page.screenshot({ path: path.join(ICON_DIRECTORY, fileName), omitBackground: true });
   }
 }
 
-void generateIcons();
+void runWithChromium(generateIcons);

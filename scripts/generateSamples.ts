@@ -12,7 +12,7 @@ import { createDefaultSettings } from '../src/domain/settings';
 import { layoutCoverLetter } from '../src/services/pdf/layoutCoverLetter';
 import { layoutResume } from '../src/services/pdf/layoutResume';
 import { createChromiumLayoutEngine } from './chromium/createChromiumLayoutEngine';
-import { launchChromium } from './chromium/launchChromium';
+import { runWithChromium } from './chromium/runWithChromium';
 import { createLayoutServices } from './render/createLayoutServices';
 
 const ARTWORK_DIRECTORY = 'dev/samples/artwork';
@@ -75,4 +75,4 @@ async function generateSamples(browser: Browser): Promise<void> {
   await writeSamplePageSources([...SAMPLE_RESUMES.map(({ templateId }) => templateId), 'cover-letter']);
 }
 
-void launchChromium().then((browser) => generateSamples(browser).finally(() => browser.close()));
+void runWithChromium(generateSamples);

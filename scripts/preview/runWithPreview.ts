@@ -1,16 +1,13 @@
 import type { Browser } from 'playwright-core';
 import { startPreviewServer } from '../../dev/server/startPreviewServer';
-import { launchChromium } from '../chromium/launchChromium';
+import { runWithChromium } from '../chromium/runWithChromium';
 
 /** Runs `task` with Chromium and the preview server, and closes both afterwards. */
 export async function runWithPreview<Result>(
   task: (browser: Browser, previewUrl: string) => Promise<Result>,
 ): Promise<Result> {
-  const browser = await launchChromium();
-  try {
+  return runWithChromium(async (browser) => {
     const server = await startPreviewServer();
-    return await task(browser, server.url).finally(() => server.close());
-  } finally {
-    await browser.close();
-  }
+    return task(browser, server.url).finally(() => server.close());
+  });
 }
