@@ -1,7 +1,9 @@
+import { addDays } from 'date-fns/addDays';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { FlatList } from 'react-native';
 import { removeCoverLetter, saveCoverLetter } from '../../src/store/coverLetterStore';
-import { buildCoverLetter } from '../support/builders';
+import { buildCoverLetter, NOW } from '../support/builders';
+import { mockAppState } from '../support/mockAppState';
 import { fillField, pressButton, renderApp, restartApp, waitForWrites } from '../support/renderApp';
 
 const letter = buildCoverLetter({
@@ -23,6 +25,16 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: 'Product roles' })).toHaveTextContent(
       /AcmeEdited today, \d\d:\d\dI admire Acme\.$/,
     );
+  });
+
+  it('updates the edit date when the app returns to the foreground on the next day', async () => {
+    const emitAppState = mockAppState();
+    await renderApp({ url: '/letters', coverLetters: [buildCoverLetter({ updatedAt: NOW.toISOString() })] });
+    jest.setSystemTime(addDays(NOW, 1));
+
+    await emitAppState('active');
+
+    expect(screen.getByText('Edited yesterday')).toBeOnTheScreen();
   });
 
   it('shows a created letter after a restart', async () => {

@@ -1,25 +1,19 @@
-import { act, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 import { readStoredImage, renderImageScreen } from '../support/imageScreens';
+import { mockAppState } from '../support/mockAppState';
 import { pressButton, restartApp } from '../support/renderApp';
 
 describe('denied camera permission', () => {
   async function denyCamera() {
     const services = await renderImageScreen('signature');
     services.modes.cameraPermission = 'denied';
-    jest.mocked(AppState.addEventListener).mockClear();
+    const emitAppState = mockAppState();
     await pressButton('Camera');
-    return services;
-  }
-
-  function returnToForeground() {
-    return act(async () =>
-      jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
-    );
+    return { services, emitAppState };
   }
 
   it('offers the gallery instead', async () => {
-    const services = await denyCamera();
+    const { services } = await denyCamera();
 
     await pressButton('Use the gallery');
 
@@ -35,18 +29,18 @@ describe('denied camera permission', () => {
   });
 
   it('stays explained when the app returns without the permission', async () => {
-    await denyCamera();
+    const { emitAppState } = await denyCamera();
 
-    await returnToForeground();
+    await emitAppState('active');
 
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
   });
 
   it('offers the camera again when the app returns with the permission', async () => {
-    const services = await denyCamera();
+    const { services, emitAppState } = await denyCamera();
     services.modes.cameraPermission = 'granted';
 
-    await returnToForeground();
+    await emitAppState('active');
 
     expect(screen.getByRole('button', { name: 'Camera' })).toBeEnabled();
   });

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 import { createFakeServices } from '../../dev/services.fake';
 import { buildResume } from '../support/builders';
+import { mockAppState } from '../support/mockAppState';
 import { advanceTime, pressButton, pressControl, renderApp, waitForWrites } from '../support/renderApp';
 
 const DAMAGED_CONTENT = '{"schemaVersion":1,"title":"Half';
@@ -91,11 +91,11 @@ it('purges the exports of the previous session', async () => {
 });
 
 it('stores a pending change when the app leaves the foreground', async () => {
-  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+  const emitAppState = mockAppState();
   const services = await renderApp({ url: '/settings' });
   await pressControl('radio', 'A4');
 
-  for (const [, listener] of addEventListener.mock.calls) listener('background');
+  await emitAppState('background');
   await advanceTime(0);
 
   expect(services.keyValueStore.writtenKeys).toEqual(['settings']);

@@ -1,6 +1,8 @@
+import { addDays } from 'date-fns/addDays';
 import { screen } from 'expo-router/testing-library';
 import { createFakeServices } from '../../dev/services.fake';
-import { buildResume } from '../support/builders';
+import { buildResume, NOW } from '../support/builders';
+import { mockAppState } from '../support/mockAppState';
 import { fillField, pressButton, readStoredResume, renderApp } from '../support/renderApp';
 
 async function openMenu(resume = buildResume(), services = createFakeServices()) {
@@ -32,6 +34,16 @@ it('shows the template, edit date and progress on a card', async () => {
   expect(screen.getByRole('button', { name: 'Sales CV' })).toHaveTextContent(
     /Modern template.*Edited 2\d Dec 2020.*1 of 13 sections/,
   );
+});
+
+it('updates the edit date when the app returns to the foreground on the next day', async () => {
+  const emitAppState = mockAppState();
+  await renderApp({ resumes: [buildResume({ updatedAt: NOW.toISOString() })] });
+  jest.setSystemTime(addDays(NOW, 1));
+
+  await emitAppState('active');
+
+  expect(screen.getByText('Edited yesterday')).toBeOnTheScreen();
 });
 
 it('opens the Editor from a card', async () => {

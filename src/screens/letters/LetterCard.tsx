@@ -6,8 +6,8 @@ import { DocumentCard } from '../../components/lists/DocumentCard';
 import { SamplePage } from '../../components/pages/SamplePage';
 import type { CoverLetter } from '../../domain/coverLetter/coverLetterSchema';
 import { removeGreeting } from '../../domain/coverLetter/greeting';
-import { formatEditDate } from '../../domain/dates/formatEditDate';
 import { normalizeSingleLine } from '../../domain/text/normalizeText';
+import { useEditDateText } from '../../hooks/useEditDateText';
 import { PlaceholderText } from './PlaceholderText';
 
 interface LetterCardProps {
@@ -17,7 +17,7 @@ interface LetterCardProps {
 
 export function LetterCard({ letter, onOpenMenu }: LetterCardProps): ReactNode {
   const companyText = letter.company || 'Any company';
-  const editDateText = formatEditDate(letter.updatedAt, new Date());
+  const editDateText = useEditDateText(letter.updatedAt);
   const excerpt = normalizeSingleLine(removeGreeting(letter.body) || letter.body);
 
   return (

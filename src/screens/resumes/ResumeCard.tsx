@@ -6,8 +6,8 @@ import { DocumentCard } from '../../components/lists/DocumentCard';
 import { PageThumbnail } from '../../components/pages/PageThumbnail';
 import { ResumeCompletionBar } from '../../components/resume/ResumeCompletionBar';
 import { getTemplate } from '../../document/templates/registry';
-import { formatEditDate } from '../../domain/dates/formatEditDate';
 import type { Resume } from '../../domain/resume/resumeSchema';
+import { useEditDateText } from '../../hooks/useEditDateText';
 import { SPACING } from '../../theme/tokens';
 import { PersonAvatar } from './PersonAvatar';
 
@@ -19,7 +19,7 @@ interface ResumeCardProps {
 
 export const ResumeCard = memo(function ResumeCard({ resume, isVisible, onOpenMenu }: ResumeCardProps): ReactNode {
   const templateText = `${getTemplate(resume.templateId).name} template`;
-  const editDateText = formatEditDate(resume.updatedAt, new Date());
+  const editDateText = useEditDateText(resume.updatedAt);
 
   return (
     <DocumentCard
