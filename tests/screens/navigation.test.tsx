@@ -84,6 +84,14 @@ describe('a render error', () => {
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   });
 
+  it('leaves the other tabs usable', async () => {
+    await renderFailingScreen();
+
+    await pressControl('tab', 'Settings');
+
+    expect(screen.getByRole('button', { name: 'Export a backup' })).toBeOnTheScreen();
+  });
+
   it('renders the screen again on Try again', async () => {
     const HtmlView = await renderFailingScreen();
     HtmlView.mockReturnValue(null);

@@ -7,6 +7,7 @@ import { OpacityPressable } from '../../components/controls/OpacityPressable';
 import { BottomActionBar } from '../../components/layout/BottomActionBar';
 import { useThemeColors } from '../../theme/themes';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
+import { RenderErrorBoundary } from '../errors/RenderErrorBoundary';
 
 const TABS: { routeName: string; label: string; icon: IconName; selectedIcon: IconName }[] = [
   { routeName: 'index', label: 'Resumes', icon: 'file-account-outline', selectedIcon: 'file-account' },
@@ -15,7 +16,13 @@ const TABS: { routeName: string; label: string; icon: IconName; selectedIcon: Ic
 ];
 
 export function TabLayout(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(tabBarProps) => <TabBar {...tabBarProps} />} />;
+  return (
+    <Tabs
+      screenLayout={({ children }) => <RenderErrorBoundary>{children}</RenderErrorBoundary>}
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+    />
+  );
 }
 
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
