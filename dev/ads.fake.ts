@@ -1,4 +1,4 @@
-import type { AdProvider, Banner, BannerSlot } from '../src/services/interfaces/ads';
+import type { AdProvider, Banner } from '../src/services/interfaces/ads';
 import { simulateMode, type StandInModes } from './standInModes';
 
 /** What the fake displays. The caller passes it in, so that this module also loads without React Native. */
@@ -7,7 +7,6 @@ interface PlaceholderAds extends Banner {
 }
 
 export interface FakeAdProvider extends AdProvider {
-  requestedSlots: BannerSlot[];
   interstitialLoadCount: number;
   interstitialShowCount: number;
 }
@@ -22,11 +21,9 @@ export function createFakeAdProvider(modes: StandInModes, placeholders: Placehol
   }
 
   const provider: FakeAdProvider = {
-    requestedSlots: [],
     interstitialLoadCount: 0,
     interstitialShowCount: 0,
-    async showBanner(slot) {
-      provider.requestedSlots.push(slot);
+    async showBanner() {
       return (await requestAd()) ? { BannerView: placeholders.BannerView } : null;
     },
     async loadInterstitial() {

@@ -143,21 +143,21 @@ it('redirects a link to the import summary when no file was picked', async () =>
 });
 
 describe('reading a file', () => {
-  async function startEndlessRead(url: string) {
-    const { fileDialogs } = await renderApp({ url });
+  async function startStalledRead(tabUrl: string) {
+    const { fileDialogs } = await renderApp({ url: tabUrl });
     const file = { fileName: 'backup.zip', sizeBytes: 1, readBytes: () => new Promise<Uint8Array>(() => {}) };
     jest.spyOn(fileDialogs, 'pickFile').mockResolvedValue(file);
     await pressButton('Import a file');
   }
 
   it('shows progress on the Resumes tab', async () => {
-    await startEndlessRead('/');
+    await startStalledRead('/');
 
     expect(screen.getByRole('button', { name: 'Import a file' })).toBeBusy();
   });
 
   it('shows progress in Settings', async () => {
-    await startEndlessRead('/settings');
+    await startStalledRead('/settings');
 
     expect(screen.getByLabelText('In progress')).toBeOnTheScreen();
   });

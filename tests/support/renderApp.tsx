@@ -3,8 +3,8 @@ import { createFakeKeyValueStore } from '../../dev/keyValueStore.fake';
 import { writeSeedData, type SeedData } from '../../dev/seed/writeSeedData';
 import { createFakeServices, type FakeServices } from '../../dev/services.fake';
 import { createStandInModes } from '../../dev/standInModes';
+import type { Resume } from '../../src/domain/resume/resumeSchema';
 import { ServicesContext } from '../../src/hooks/useServices';
-import { useSnackbarStore } from '../../src/store/snackbarStore';
 import { NOW } from './builders';
 
 const WRITE_DEBOUNCE_MS = 500;
@@ -19,7 +19,6 @@ export async function renderApp({ url = '/', services = createFakeServices(), ..
   // A second store over the same entries keeps seeding out of the test's failure modes and recorded writes.
   const keyValueStore = createFakeKeyValueStore(createStandInModes(), services.keyValueStore.entries);
   await writeSeedData({ ...services, keyValueStore }, seedData);
-  useSnackbarStore.setState(useSnackbarStore.getInitialState());
 
   jest.useFakeTimers({ now: NOW });
   renderRouter('./app', {

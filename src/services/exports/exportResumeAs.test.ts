@@ -11,7 +11,7 @@ it.each([
 
   const file = await exportResumeAs({ cacheFiles }, buildResume(), buildSettings(), format);
 
-  const [path = ''] = await cacheFiles.listAllPaths();
+  const [path = ''] = cacheFiles.listAllPaths();
   expect(file).toMatchObject({ fileName: `Maya_Okonedo_Resume.${format}`, mimeType });
   expect(Buffer.from(await cacheFiles.readBytes(path)).toString()).toContain(expectedContent);
 });
