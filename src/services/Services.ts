@@ -26,7 +26,7 @@ export interface Services {
   mailComposer: MailComposer;
   systemSettings: SystemSettings;
   adProvider: AdProvider;
-  /** The view in which `layoutEngine` measures. `AppRoot` mounts it once, beneath the screens. */
+  /** The view in which `layoutEngine` measures. `RootLayout` mounts it once, beneath the screens. */
   LayoutEngineHost: ComponentType;
   HtmlView: ComponentType<HtmlViewProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -28,10 +28,11 @@ function DraftLetterPreview(): ReactNode {
   const resume = useCurrentResume();
   const coverLetters = useCoverLetters();
   const [letter] = useState(() => readDraftLetter(resume, coverLetters));
-  if (!letter)
+  if (!letter) {
     return (
       <NotFoundScreen title="No letter to preview" text="Choose a letter and a company when you email a resume." />
     );
+  }
   return <LetterPreview letter={letter} />;
 }
 
