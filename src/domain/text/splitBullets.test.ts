@@ -6,6 +6,10 @@ it('returns one bullet per line without its marker', () => {
   expect(splitBullets(text)).toEqual(['Led', 'Built', 'Shipped', 'Trained']);
 });
 
+it.each(['-', '➤ ', '→ ', '◆ ', '▪\uFE0F ', '✅ ', '🔹', '\uF0D8\t'])('removes the marker %j', (marker) => {
+  expect(splitBullets(`${marker}Led\n${marker}Built`)).toEqual(['Led', 'Built']);
+});
+
 it('skips empty lines and lines that hold only a marker', () => {
   expect(splitBullets('Led\r\n\r\n•\r\nBuilt\n')).toEqual(['Led', 'Built']);
 });

@@ -1,9 +1,10 @@
 import { compact } from 'es-toolkit';
 import { normalizeMultiline } from './normalizeText';
 
-// U+F0B7 and U+F0A7 are the Symbol and Wingdings bullets that Word puts on the clipboard.
-// A dash, asterisk or number is a marker only before a space, so "-5% churn" and "1.5 million" stay whole.
-const BULLET_MARKER_PATTERN = /^(?:[•◦▪■●○‣⁃·➢►✓\uF0B7\uF0A7] ?|[-–—*](?: |$))/;
+// The ranges are the geometric shapes, the dingbat arrows, and the Wingdings bullets that Word puts on the clipboard.
+// A dash, asterisk or number needs a space, except in "-Led", so "-5% churn" and "1.5 million" stay whole.
+const BULLET_MARKER_PATTERN =
+  /^(?:[•‣⁃·→✓✔✅❖🔹🔸\u25A0-\u25FF\u2794-\u27BE\uF020-\uF0FF]\uFE0F? ?|[-–—*](?: |$)|-(?=\p{Lu}))/u;
 const NUMBER_MARKER_PATTERN = /^\d{1,2}[.)](?: |$)/;
 
 export function hasBulletMarker(line: string): boolean {
