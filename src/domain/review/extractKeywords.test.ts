@@ -116,6 +116,10 @@ describe('ads as people paste them', () => {
     expect(extractSorted(`Skills: ${bullet} Payroll ${bullet} Budgeting`)).toEqual(['Budgeting', 'Payroll']);
   });
 
+  it('reads the ligatures of an ad copied from a PDF', () => {
+    expect(extractSorted('You know Snow\uFB02ake and Microsoft O\uFB03ce.')).toEqual(['Microsoft Office', 'Snowflake']);
+  });
+
   it('separates lines that were joined without a space', () => {
     expect(extractSorted('You know payrollBudgeting is essential')).toEqual(['Budgeting', 'Payroll']);
   });

@@ -1,4 +1,5 @@
 import { escapeRegExp } from 'es-toolkit';
+import { normalizeMultiline } from '../text/normalizeText';
 import { detectLanguage } from './keywords/detectLanguage';
 import { findCandidates } from './keywords/findCandidates';
 import { findEmployerNames } from './keywords/findEmployerNames';
@@ -13,13 +14,12 @@ function isUpperCaseProse(text: string): boolean {
 
 /** Returns up to 25 skills, tools, methods and qualifications that the ad asks for, most important first. */
 export function extractKeywords(jobDescriptionText: string): string[] {
-  const language = detectLanguage(jobDescriptionText);
-  const isUpperCaseAd = isUpperCaseProse(jobDescriptionText);
-  const employerPatterns = findEmployerNames(jobDescriptionText).map(
-    (name) => new RegExp(`\\b${escapeRegExp(name)}\\b`, 'g'),
-  );
+  const adText = normalizeMultiline(jobDescriptionText);
+  const language = detectLanguage(adText);
+  const isUpperCaseAd = isUpperCaseProse(adText);
+  const employerPatterns = findEmployerNames(adText).map((name) => new RegExp(`\\b${escapeRegExp(name)}\\b`, 'g'));
 
-  const sentences = splitSentences(jobDescriptionText);
+  const sentences = splitSentences(adText);
   const mentions = sentences
     .filter(({ section }) => section !== 'benefits')
     .flatMap(({ text: rawText, section }) => {

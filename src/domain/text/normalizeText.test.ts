@@ -13,6 +13,17 @@ describe('normalizeSingleLine', () => {
     expect(normalizeSingleLine('Jose\u0301')).toBe('Jos\u00E9');
   });
 
+  it.each([
+    ['Certi\uFB01ed O\uFB03ce', 'Certified Office'],
+    ['𝗦𝗤𝗟', 'SQL'],
+  ])('spells %j in plain letters as %j', (text, expected) => {
+    expect(normalizeSingleLine(text)).toBe(expected);
+  });
+
+  it('keeps superscripts and symbols', () => {
+    expect(normalizeSingleLine('40 m² of Corian™')).toBe('40 m² of Corian™');
+  });
+
   it('keeps the non-joiner that Persian spelling needs', () => {
     expect(normalizeSingleLine('برنامه\u200Cنویس')).toBe('برنامه\u200Cنویس');
   });

@@ -22,8 +22,8 @@ const LIKELY_PATTERNS = [
     'gm',
   ),
   // The name follows the job title, on the first line or at the start of the second.
-  new RegExp(String.raw`^\s*.{3,60}?(?:, | [|–—-] )(${NAME})(?:, .{0,30}| [|–—-] .{0,40})?\r?\n`, 'g'),
-  new RegExp(String.raw`^\s*.{3,80}\r?\n\s*(${NAME})(?:, | [|·•–—-] |\r?\n)`, 'g'),
+  new RegExp(String.raw`^\s*.{3,60}?(?:, | [|–—-] )(${NAME})(?:, .{0,30}| [|–—-] .{0,40})?\n`, 'g'),
+  new RegExp(String.raw`^\s*.{3,80}\n\s*(${NAME})(?:, | [|·•–—-] |\n)`, 'g'),
 ];
 
 function listCapturedNames(adText: string, patterns: RegExp[]): string[] {
