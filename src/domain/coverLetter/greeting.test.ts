@@ -9,11 +9,15 @@ describe('applyGreeting', () => {
     expect(addressLetter('I am applying.', 'Mr Chen')).toBe('Dear Mr Chen,\n\nI am applying.');
   });
 
+  it('adds a greeting before a first word that only starts like a salutation', () => {
+    expect(addressLetter('Hi-tech work suits me.', 'Mr Chen')).toBe('Dear Mr Chen,\n\nHi-tech work suits me.');
+  });
+
   it('adds nothing without an addressee', () => {
     expect(addressLetter('I am applying.', '')).toBe('I am applying.');
   });
 
-  it.each(['Hello team!', 'To whom it may concern', 'Sehr geehrte Damen und Herren,'])(
+  it.each(['Hello team!', 'To whom it may concern', 'Sehr geehrte Damen und Herren,', 'Sehr geehrter Herr Chen'])(
     'keeps the greeting "%s"',
     (greeting) => {
       expect(addressLetter(`${greeting}\n\nText`, 'Mr Chen')).toBe(`${greeting}\n\nText`);
@@ -27,6 +31,15 @@ describe('applyGreeting', () => {
   it('replaces the saved addressee in the greeting only', () => {
     expect(addressLetter('Hi Sam,\n\nSam Lee referred me.', 'Ira', 'Sam')).toBe('Hi Ira,\n\nSam Lee referred me.');
   });
+
+  it.each(['Subject: Application', '9 January 2027\nAcme Ltd', 'To,\nThe Manager,'])(
+    'replaces the addressee of a greeting beneath %j',
+    (letterhead) => {
+      const body = addressLetter(`${letterhead}\n\nDear Ms Ito,\n\nText`, 'Mr Chen', 'Ms Ito');
+
+      expect(body).toBe(`${letterhead}\n\nDear Mr Chen,\n\nText`);
+    },
+  );
 
   it('keeps a shortened name while the addressee is unchanged', () => {
     expect(addressLetter('Dear Ms Ito,\n\nText', 'Ms Yui Ito', 'Ms Yui Ito')).toBe('Dear Ms Ito,\n\nText');

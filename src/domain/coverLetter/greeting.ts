@@ -3,15 +3,22 @@ import { compact } from 'es-toolkit';
 /** Whom the starters greet. */
 export const GENERIC_ADDRESSEE = 'Hiring Manager';
 
+// Matches on any line, because a pasted letter can start with an address, a date or a subject.
+const FORMAL_GREETING_PATTERN = /^(?:dear|to whom|sehr geehrter?) [^,:!\n]{1,60}[,:!]?$/im;
 // A short first line that ends in a comma or colon, which covers most languages.
 const GREETING_LINE_PATTERN = /^.{1,60}[,:，：،](?=\n)/;
-const ENGLISH_GREETING_PATTERN = /^(?:dear|hello|hi|to whom)\b[^,:!\n]*[,:!]?/i;
+const ENGLISH_GREETING_PATTERN = /^(?:dear|hello|hi|to whom)(?![\w-])[^,:!\n]*[,:!]?/i;
 const DEAR_NAME_PATTERN = /^dear ([^,:!]{1,40})[,:!]$/i;
 // Scripts without letter case, such as Chinese, put no space around a name.
 const CASED_LETTER_PATTERN = /[\p{Lu}\p{Ll}]/u;
 
-function findGreeting(body: string): string {
-  return (GREETING_LINE_PATTERN.exec(body) ?? ENGLISH_GREETING_PATTERN.exec(body))?.[0] ?? '';
+/** Without a greeting, all of `body` is `text`. */
+function splitAtGreeting(body: string): { letterhead: string; greeting: string; text: string } {
+  const match =
+    FORMAL_GREETING_PATTERN.exec(body) ?? GREETING_LINE_PATTERN.exec(body) ?? ENGLISH_GREETING_PATTERN.exec(body);
+  if (!match) return { letterhead: '', greeting: '', text: body };
+  const [greeting] = match;
+  return { letterhead: body.slice(0, match.index), greeting, text: body.slice(match.index + greeting.length) };
 }
 
 /** False when `name` is only part of a word, as "Chris" is in "Dear Christopher,". */
@@ -28,7 +35,7 @@ function findGreetedName(greeting: string, savedAddressee: string): string | und
 }
 
 export function removeGreeting(body: string): string {
-  return body.slice(findGreeting(body).length).trimStart();
+  return splitAtGreeting(body).text.trimStart();
 }
 
 interface GreetingOptions {
@@ -46,15 +53,15 @@ export function applyGreeting(
   body: string,
   { addressee, savedAddressee, salutation, genericGreeting }: GreetingOptions,
 ): string {
-  const greeting = findGreeting(body);
+  const { letterhead, greeting, text } = splitAtGreeting(body);
   if (!greeting) return addressee ? `${salutation} ${addressee},\n\n${body}` : body;
 
   const greetedName = findGreetedName(greeting, savedAddressee);
   const isAlreadyAddressed = greetedName === GENERIC_ADDRESSEE ? addressee === '' : addressee === savedAddressee;
   if (!greetedName || isAlreadyAddressed) return body;
   if (!addressee && !ENGLISH_GREETING_PATTERN.test(greeting)) {
-    return compact([genericGreeting, removeGreeting(body)]).join('\n\n');
+    return letterhead + compact([genericGreeting, text.trimStart()]).join('\n\n');
   }
-  const nameIndex = greeting.lastIndexOf(greetedName);
+  const nameIndex = letterhead.length + greeting.lastIndexOf(greetedName);
   return body.slice(0, nameIndex) + (addressee || GENERIC_ADDRESSEE) + body.slice(nameIndex + greetedName.length);
 }
