@@ -9,6 +9,9 @@ it.each([
   ['Improv :), Chess', ['Improv :)', 'Chess']],
   ['书法，围棋、摄影', ['书法', '围棋', '摄影']],
   ['Python; C++ | SQL • Git', ['Python', 'C++', 'SQL', 'Git']],
+  ['SQL · Figma · Instal·lacions', ['SQL', 'Figma', 'Instal·lacions']],
+  ['Office（Word，Excel）；SQL', ['Office（Word，Excel）', 'SQL']],
+  ['Budgets over $1,000,000, SQL', ['Budgets over $1,000,000', 'SQL']],
   ['SQL, sql', ['SQL']],
   [' , ', []],
 ])('splits %j into %j', (text, expected) => {

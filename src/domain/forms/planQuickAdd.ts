@@ -4,7 +4,9 @@ import { splitBullets } from '../text/splitBullets';
 import { createUniqueNameSchema } from './createUniqueNameSchema';
 
 // The Latin, Arabic and two CJK commas, then the separators of a list that is copied from another resume.
-const SEPARATORS = ',،，、;|•';
+const SEPARATORS = [',', '،', '，', '、', ';', '；', '|', '•', ' · '];
+// A token is one character, except for a spaced dot and a number such as "1,000", whose comma separates nothing.
+const TOKEN_PATTERN = / · |\d(?:,\d{3})+\b|./gu;
 
 export interface QuickAddPlan {
   acceptedNames: string[];
@@ -17,11 +19,11 @@ export interface QuickAddPlan {
 function splitOutsideParentheses(line: string): string[] {
   const names = [''];
   let depth = 0;
-  for (const character of line) {
-    if (character === '(') depth += 1;
-    if (character === ')') depth = Math.max(0, depth - 1);
-    if (depth === 0 && SEPARATORS.includes(character)) names.push('');
-    else names[names.length - 1] += character;
+  for (const token of line.match(TOKEN_PATTERN) ?? []) {
+    if (token === '(' || token === '（') depth += 1;
+    if (token === ')' || token === '）') depth = Math.max(0, depth - 1);
+    if (depth === 0 && SEPARATORS.includes(token)) names.push('');
+    else names[names.length - 1] += token;
   }
   return compact(names.map((name) => name.trim()));
 }
