@@ -23,6 +23,10 @@ it('ignores bullets that start with a number', () => {
   expect(findInBullets('10 hires.', '10 audits.', '10 events.')).toEqual([]);
 });
 
+it('does not take the first Latin word of a bullet in another script for its verb', () => {
+  expect(findInBullets('Создал сайт на React.', 'Ускорил сборку React.', 'Обучил команду React.')).toEqual([]);
+});
+
 it('does not call an article a verb', () => {
   expect(findInBullets('The team grew.', 'The app won.', 'The audit passed.')).toEqual([]);
 });

@@ -10,7 +10,7 @@ const MAX_BULLET_SHARE = 0.2;
 const NON_VERBS = ['', 'The', 'An', 'As', 'In', 'My', 'Our', 'We', 'Responsible'];
 
 function getFirstWord({ text }: Bullet): string {
-  return capitalize(/^\W*([a-z][a-z-]+)\b/i.exec(text)?.[1] ?? '');
+  return capitalize(/^[^\p{L}\d]*([A-Za-z][A-Za-z-]+)\b/u.exec(text)?.[1] ?? '');
 }
 
 /** Reports each overused opening verb once, at its first excess use. */
