@@ -1,10 +1,10 @@
+import { isValidPhone, normalizePhone } from '../../domain/text/phone';
 import { cleanText } from './cleanText';
 import type { Link } from './resumeContent';
 
 // Stored text is unvalidated, so only text that matches one of these patterns becomes a link.
 const WEB_URL_PATTERN = /^https?:\/\/([^\s/]\S*?)\/?$/i;
 const EMAIL_PATTERN = /^[^\s@?&#%:]+@[^\s@?&#%:]+$/;
-const PHONE_PATTERN = /^\+?[\d ().\-/]{6,}$/;
 
 /** The text of a web link omits the scheme and a trailing slash. */
 export function resolveWebLink(text: string): Link {
@@ -22,7 +22,8 @@ export function resolveEmailLink(text: string): Link {
 }
 
 export function resolvePhoneLink(text: string): Link {
+  const phone = normalizePhone(text);
   // The trunk prefix in "+44 (0) 20" is not dialed after a country code.
-  const dialedText = text.startsWith('+') ? text.replace('(0)', '') : text;
-  return { text, url: PHONE_PATTERN.test(text) ? `tel:${dialedText.replace(/[^+\d]/g, '')}` : null };
+  const dialedText = phone.includes('+') ? phone.replace('(0)', '') : phone;
+  return { text, url: isValidPhone(phone) ? `tel:${dialedText.replace(/[^+\d]/g, '')}` : null };
 }

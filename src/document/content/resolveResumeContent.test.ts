@@ -127,6 +127,8 @@ describe('the header', () => {
 
   it.each([
     [{ phone: '+44 (0) 20 7946 0321' }, 'tel:+442079460321'],
+    [{ phone: '(+44) 20 7946 0321' }, 'tel:+442079460321'],
+    [{ phone: '303-555-0142 / 303-555-0143' }, null],
     [{ phone: 'on request' }, null],
     [{ email: 'maya@example.com?bcc=other' }, null],
     [{ website: 'ftp://example.com' }, null],
