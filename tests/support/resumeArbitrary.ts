@@ -3,6 +3,7 @@ import { ACCENT_COLORS } from '../../src/domain/accentColors';
 import { customSectionSchema, type Period } from '../../src/domain/resume/itemSchemas';
 import type { Resume } from '../../src/domain/resume/resumeSchema';
 import { normalizeSingleLine } from '../../src/domain/text/normalizeText';
+import { hasBulletMarker } from '../../src/domain/text/splitBullets';
 import * as builders from './builders';
 
 const line = fc
@@ -46,7 +47,9 @@ const personal = fc.record({
 });
 
 const link = fc.option(webAddress);
-const details = fc.array(line, { maxLength: 3 });
+// The job form removes a bullet's marker on Save.
+const bullet = line.filter((text) => !hasBulletMarker(text));
+const details = fc.array(bullet, { maxLength: 3 });
 const job = fc.record({ role: line, company: optionalLine, location: nullableLine, summary: nullableLine, details });
 const degree = fc.record({ degree: line, institution: optionalLine, grade: nullableLine });
 const project = fc.record({ name: line, role: nullableLine, description: multiline, tech: nullableLine, link });

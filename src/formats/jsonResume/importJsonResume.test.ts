@@ -121,6 +121,15 @@ describe('field mapping', () => {
     expect(resume.experience[0]?.details).toEqual(['Led', 'Built']);
   });
 
+  it('removes the list markers of highlights', () => {
+    const highlights = ['• Led', '- Built'];
+
+    expect(importJson({ work: [{ highlights }], projects: [{ highlights }] }).resume).toMatchObject({
+      experience: [{ details: ['Led', 'Built'] }],
+      projects: [{ description: '• Led\n• Built' }],
+    });
+  });
+
   it.each([
     ['Native speaker', { name: 'French', proficiency: 'native' }],
     ['FLUENT.', { name: 'French', proficiency: 'fluent' }],

@@ -1,6 +1,7 @@
 import type { Achievement, Education, Experience, Hobby, Project } from '../../../domain/resume/itemSchemas';
 import type { Resume } from '../../../domain/resume/resumeSchema';
 import type { ListSectionKey } from '../../../domain/resume/sectionIds';
+import { hasBulletMarker, splitBullets } from '../../../domain/text/splitBullets';
 import { joinText } from '../../joinText';
 import { PERIOD_KEYS } from '../vocabulary';
 import { createItems, type ItemFields } from './createItems';
@@ -23,9 +24,14 @@ export function readListSections(root: FieldReader, createId: () => string): Pic
   };
 }
 
+/** Removes list markers, since the template prints its own. */
+function readHighlights(item: FieldReader): string[] {
+  return item.readLines('highlights').flatMap((line) => (hasBulletMarker(line) ? splitBullets(line) : line));
+}
+
 /** Reads the text fields `keys`, then `highlights` as bulleted lines. */
 export function readDescription(item: FieldReader, keys: string[]): string {
-  const highlights = item.readLines('highlights').map((highlight) => `• ${highlight}`);
+  const highlights = readHighlights(item).map((highlight) => `• ${highlight}`);
   return joinText([...keys.map((key) => item.readMultiline(key)), ...highlights], '\n');
 }
 
@@ -37,7 +43,7 @@ function readJob(job: FieldReader): ItemFields<Experience> {
     location: joinText([location.readLine('address'), readCity(location)], ', ') || null,
     ...readPeriod(job, PERIOD_KEYS),
     summary: joinText([job.readMultiline('description'), job.readMultiline('summary')], '\n') || null,
-    details: job.readLines('highlights'),
+    details: readHighlights(job),
   };
 }
 
