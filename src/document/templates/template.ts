@@ -32,7 +32,7 @@ export interface TemplateExample {
 }
 
 /** Dimensions at medium text size and normal spacing. A4 and Letter share them. */
-export interface TemplateMetrics {
+interface TemplateMetrics {
   marginsMm: { top: number; side: number; bottom: number };
   gapsPt: { section: number; heading: number; entry: number };
   bodySizePt: number;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const PINNED_SECTION_KEYS = ['personal', 'headline', 'photo'] as const;
 
 /** Sections stored as an array of items under the same key of the resume. */
-export const LIST_SECTION_KEYS = [
+const LIST_SECTION_KEYS = [
   'experience',
   'education',
   'projects',
@@ -17,7 +17,7 @@ export const LIST_SECTION_KEYS = [
 export const MOVABLE_SECTION_KEYS = ['objective', ...LIST_SECTION_KEYS, 'declaration', 'signature'] as const;
 
 /** The 13 sections that every resume has. */
-export const SECTION_KEYS = [...PINNED_SECTION_KEYS, ...MOVABLE_SECTION_KEYS] as const;
+const SECTION_KEYS = [...PINNED_SECTION_KEYS, ...MOVABLE_SECTION_KEYS] as const;
 
 export const customSectionIdSchema = z.templateLiteral(['custom-', z.string()]);
 export const movableSectionIdSchema = z.union([z.enum(MOVABLE_SECTION_KEYS), customSectionIdSchema]);
