@@ -1,7 +1,15 @@
 import { getStringAsync } from 'expo-clipboard';
 import { screen } from 'expo-router/testing-library';
 import { buildResume, buildSkill, type ResumeOverrides } from '../support/builders';
-import { fillField, pressButton, pressControl, readStoredResume, renderApp } from '../support/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  readStoredResume,
+  renderApp,
+  restartApp,
+  waitForWrites,
+} from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
@@ -85,6 +93,16 @@ describe('entering an ad', () => {
     expect((await readStoredResume(services, 'cv')).jobDescription).toBe(AD_TEXT);
   });
 
+  it('withdraws Undo when the screen closes', async () => {
+    await openJobMatch();
+    await fillField('Job ad', AD_TEXT);
+    await pressButton('Clear');
+
+    await pressButton('Back');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('asks before leaving with an unsaved ad', async () => {
     await openJobMatch();
     await fillField('Job ad', AD_TEXT);
@@ -92,6 +110,43 @@ describe('entering an ad', () => {
     await pressButton('Back');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('termination with an unsaved ad', () => {
+  async function restartWhileEditing() {
+    const services = await openJobMatch({ jobDescription: 'You know Excel.' });
+    await pressButton('Edit job ad');
+    await fillField('Job ad', AD_TEXT);
+    await waitForWrites();
+    return restartApp(services, '/resume/cv/review');
+  }
+
+  it('restores the draft', async () => {
+    await restartWhileEditing();
+
+    expect(screen.getByText('Draft restored')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Job ad')).toHaveDisplayValue(AD_TEXT);
+  });
+
+  it.each([[['Find keywords']], [['Discard draft']], [['Back', 'Discard']]])(
+    'removes the draft on %j',
+    async (buttonLabels) => {
+      const services = await restartWhileEditing();
+
+      for (const label of buttonLabels) await pressButton(label);
+      await waitForWrites();
+
+      expect([...services.keyValueStore.entries.keys()]).not.toContainEqual(expect.stringMatching(/^draft:/));
+    },
+  );
+
+  it('removes the draft notice on Clear', async () => {
+    await restartWhileEditing();
+
+    await pressButton('Clear');
+
+    expect(screen.queryByText('Draft restored')).toBeNull();
   });
 });
 

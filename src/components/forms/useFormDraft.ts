@@ -4,9 +4,9 @@ import type { FieldValues } from 'react-hook-form';
 import { getDraft, removeDraft, saveDraft, type DraftId } from '../../store/draftStore';
 import type { SchemaForm } from './useSchemaForm';
 
-interface FormDraft {
+export interface FormDraft {
   isRestored: boolean;
-  /** Returns the form to its saved values. */
+  /** Returns the form to its default values, which are the saved ones. */
   discardDraft: () => void;
   /** Removes the draft and stops recording, once the form is saved or abandoned. */
   closeDraft: () => void;
@@ -18,28 +18,27 @@ export function useFormDraft<Values extends FieldValues, Output>(
   { ownerId, formName }: DraftId,
 ): FormDraft {
   const { getValues, reset, subscribe } = form;
-  const [savedValues] = useState(() => cloneDeep(getValues()));
   const [isRestored, setIsRestored] = useState(() => getDraft({ ownerId, formName }) !== undefined);
   const isClosedRef = useRef(false);
 
   useEffect(() => {
     const draftId = { ownerId, formName };
     const draftValues = getDraft(draftId);
-    if (draftValues) reset({ ...savedValues, ...draftValues }, { keepDefaultValues: true });
+    if (draftValues) reset({ ...getValues(), ...draftValues }, { keepDefaultValues: true });
 
     return subscribe({
       formState: { values: true },
-      callback: ({ values }) => {
+      callback: ({ values, defaultValues }) => {
         if (isClosedRef.current) return;
         // The form mutates `values` in place, so the draft needs a copy.
-        if (isEqual(values, savedValues)) removeDraft(draftId);
+        if (isEqual(values, defaultValues)) removeDraft(draftId);
         else saveDraft(draftId, cloneDeep(values));
       },
     });
-  }, [ownerId, formName, savedValues, reset, subscribe]);
+  }, [ownerId, formName, getValues, reset, subscribe]);
 
   function discardDraft(): void {
-    reset(savedValues);
+    reset();
     removeDraft({ ownerId, formName });
     setIsRestored(false);
   }

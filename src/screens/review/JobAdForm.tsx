@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { AppButton } from '../../components/controls/AppButton';
 import { FormCard } from '../../components/forms/FormCard';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { RestoredDraftNotice } from '../../components/forms/RestoredDraftNotice';
 import { NoticeCard } from '../../components/NoticeCard';
 import { PageThumbnail } from '../../components/pages/PageThumbnail';
 import { MAX_LENGTH } from '../../domain/limits';
@@ -20,6 +21,7 @@ export function JobAdForm({ resume, editor }: { resume: Resume; editor: JobAdEdi
   const isEmpty = useWatch({ control: editor.form.control, compute: ({ jobDescription }) => jobDescription === '' });
   return (
     <>
+      {editor.draft.isRestored && <RestoredDraftNotice onDiscard={editor.draft.discardDraft} />}
       <FormCard>
         <View style={styles.introduction}>
           <PageThumbnail resume={resume} width={56} />

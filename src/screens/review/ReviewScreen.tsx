@@ -20,8 +20,8 @@ const FOOTER_HEIGHT = 72;
 
 export function ReviewScreen(): ReactNode {
   const resume = useCurrentResume();
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('checklist');
   const adEditor = useJobAdEditor(resume);
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>(adEditor.draft.isRestored ? 'jobMatch' : 'checklist');
   const jobMatchView = adEditor.isEditing ? 'adForm' : 'result';
   const view = tab === 'checklist' ? 'checklist' : jobMatchView;
 
@@ -39,7 +39,7 @@ export function ReviewScreen(): ReactNode {
         {view === 'adForm' && <JobAdForm resume={resume} editor={adEditor} />}
         {view === 'result' && <JobMatchResult resume={resume} onEdit={adEditor.startEditing} />}
       </FormScrollView>
-      <DiscardGuard hasChanges={adEditor.hasChanges} />
+      <DiscardGuard hasChanges={adEditor.hasChanges} onDiscard={adEditor.draft.closeDraft} />
     </Screen>
   );
 }

@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { setFieldValue } from '../../components/forms/setFieldValue';
+import { type FormDraft, useFormDraft } from '../../components/forms/useFormDraft';
 import { type FormOf, useSchemaForm } from '../../components/forms/useSchemaForm';
+import { useUndoSnackbar } from '../../components/forms/useUndoSnackbar';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { jobAdFormSchema } from '../../domain/review/jobAdFormSchema';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
@@ -13,6 +15,7 @@ import { dismissSnackbar, showSnackbar } from '../../store/snackbarStore';
 
 export interface JobAdEditor {
   form: FormOf<typeof jobAdFormSchema>;
+  draft: FormDraft;
   isEditing: boolean;
   hasChanges: boolean;
   startEditing: () => void;
@@ -25,7 +28,9 @@ export interface JobAdEditor {
 export function useJobAdEditor({ id: resumeId, jobDescription: storedText }: Resume): JobAdEditor {
   const form = useSchemaForm(jobAdFormSchema, { jobDescription: storedText });
   const { isDirty } = useFormState({ control: form.control });
-  const [isEditing, setIsEditing] = useState(storedText === '');
+  const draft = useFormDraft(form, { ownerId: resumeId, formName: 'jobAd' });
+  const [isEditing, setIsEditing] = useState(storedText === '' || draft.isRestored);
+  const showUndoSnackbar = useUndoSnackbar();
   const { runTask } = useExclusiveTask(() => 'Could not read the clipboard. Paste into the field instead.');
 
   function setFieldText(text: string): void {
@@ -37,16 +42,16 @@ export function useJobAdEditor({ id: resumeId, jobDescription: storedText }: Res
       resume.jobDescription = text;
     });
     form.reset({ jobDescription: text });
+    draft.discardDraft();
   }
 
   function offerUndo(message: string): void {
     const fieldText = form.getValues('jobDescription');
     if (!fieldText) return;
-    const restoreTexts = (): void => {
+    showUndoSnackbar(message, () => {
       storeText(storedText);
       setFieldText(fieldText);
-    };
-    showSnackbar(message, { label: 'Undo', onPress: restoreTexts });
+    });
   }
 
   async function pasteClipboardText(): Promise<void> {
@@ -70,6 +75,7 @@ export function useJobAdEditor({ id: resumeId, jobDescription: storedText }: Res
 
   return {
     form,
+    draft,
     isEditing,
     hasChanges: isDirty,
     startEditing: () => setIsEditing(true),

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import type { FormOf } from '../../../components/forms/useSchemaForm';
+import { useUndoSnackbar } from '../../../components/forms/useUndoSnackbar';
 import type { personalFormSchema } from '../../../domain/forms/personalForms';
 import { MAX_COUNT } from '../../../domain/limits';
 import { dismissSnackbar } from '../../../store/snackbarStore';
 import { FieldActionRow } from '../fields/FieldActionRow';
 import { FormCardButton } from '../fields/FormCardButton';
-import { useUndoSnackbar } from '../fields/useUndoSnackbar';
 import { WebAddressField } from '../fields/WebAddressField';
 import { LimitNotice } from '../shared/LimitNotice';
 

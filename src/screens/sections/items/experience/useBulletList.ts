@@ -2,11 +2,11 @@ import { useFieldArray } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { setFieldValue } from '../../../../components/forms/setFieldValue';
 import type { FormOf } from '../../../../components/forms/useSchemaForm';
+import { useUndoSnackbar } from '../../../../components/forms/useUndoSnackbar';
 import type { MoveHandler } from '../../../../components/lists/buildMoveActions';
 import { normalizeBullet, type ExperienceFormSchema } from '../../../../domain/forms/experienceForm';
 import { MAX_COUNT } from '../../../../domain/limits';
 import { splitBullets } from '../../../../domain/text/splitBullets';
-import { useUndoSnackbar } from '../../fields/useUndoSnackbar';
 
 interface BulletList {
   bulletKeys: string[];

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { dismissSnackbar, showSnackbar, useSnackbarStore, type SnackbarAction } from '../../../store/snackbarStore';
+import { dismissSnackbar, showSnackbar, useSnackbarStore, type SnackbarAction } from '../../store/snackbarStore';
 
-/** Returns a function that offers Undo for a change to unsaved form values. The offer ends when the form closes. */
+/** Returns a function that offers Undo for a change to a form's values. The offer ends when the form closes. */
 export function useUndoSnackbar(): (text: string, onUndo: () => void) => void {
   const actionRef = useRef<SnackbarAction>(null);
 
