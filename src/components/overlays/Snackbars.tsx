@@ -20,7 +20,7 @@ export function TransientSnackbar(): ReactNode {
     return () => clearTimeout(timeout);
   }, [message]);
 
-  return message && <Snackbar {...message} />;
+  return message && <Snackbar {...message} onDismiss={dismissSnackbar} />;
 }
 
 export function PersistentSnackbar(): ReactNode {
@@ -33,12 +33,12 @@ export function PersistentSnackbar(): ReactNode {
   );
 }
 
-function Snackbar({ text, action }: SnackbarMessage): ReactNode {
+function Snackbar({ text, action, onDismiss }: SnackbarMessage & { onDismiss?: () => void }): ReactNode {
   const colors = useThemeColors();
   useAnnouncement(text);
 
   function handleAction(): void {
-    dismissSnackbar();
+    onDismiss?.();
     action?.onPress();
   }
 

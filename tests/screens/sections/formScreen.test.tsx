@@ -84,6 +84,20 @@ describe('after termination', () => {
     expect(await listDraftKeys(services)).toEqual([]);
   });
 
+  it('withdraws the Undo of a removed link when the draft is discarded', async () => {
+    const { services, editorUrl } = await openSection('Personal details', {
+      personal: { links: ['https://a.example'] },
+    });
+    await typeText('City', 'Pune');
+    await waitForWrites();
+    await restartApp(services, `${editorUrl}/personal`);
+    await pressButton('Remove link 1');
+
+    await pressButton('Discard draft');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('restores the months, summary and bullets of a new job', async () => {
     const { services, editorUrl } = await openSection('Experience');
     await pressButton('Add job');

@@ -56,6 +56,17 @@ describe('item menu', () => {
     expect((await readResume()).experience).toEqual([buyer, analyst]);
   });
 
+  it('keeps Undo when a failed write is retried', async () => {
+    const { services } = await openSection('Experience', { experience: [buyer, analyst] });
+    services.modes.keyValueStore = 'full';
+    await pressMenuAction('Buyer', 'Delete');
+    await waitForWrites();
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
   it('opens the form on Edit', async () => {
     await openSection('Experience', { experience: [buyer, analyst] });
 
@@ -77,6 +88,15 @@ describe('limit', () => {
     await openSection('Experience', { experience: buildJobs(22) });
 
     expect(screen.getByText('Remove 3 to add another.')).toBeOnTheScreen();
+  });
+
+  it('withdraws the Undo of a deletion when the form of a new item opens', async () => {
+    await openSection('Experience', { experience: buildJobs(20) });
+    await pressMenuAction('Role 0', 'Delete');
+
+    await pressButton('Add job');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('leads from the route of a new item to the full list', async () => {

@@ -6,6 +6,7 @@ import { Screen } from '../../../components/layout/Screen';
 import type { ListItem } from '../../../domain/resume/itemSchemas';
 import type { ListSection } from '../../../domain/resume/listSections';
 import { useCurrentResume } from '../../../hooks/useCurrentResume';
+import { dismissSnackbar } from '../../../store/snackbarStore';
 import { getItemHref, NEW_ITEM_ID } from '../items/itemRoute';
 import { LimitNotice } from '../shared/LimitNotice';
 import { useItemList } from '../shared/useItemList';
@@ -33,8 +34,14 @@ export function CardList<Item extends ListItem>({ section, describeItem }: CardL
     router.navigate(getItemHref(resume.id, section.id, itemId));
   }
 
+  function handleAdd(): void {
+    // Undoing a deletion while the form is open could fill the list, and Save would then exceed the limit.
+    dismissSnackbar();
+    openForm(NEW_ITEM_ID);
+  }
+
   const header = <ListHeader list={list} describeItem={describeItem} />;
-  const addButton = <AppButton icon="plus" label={`Add ${list.noun}`} onPress={() => openForm(NEW_ITEM_ID)} />;
+  const addButton = <AppButton icon="plus" label={`Add ${list.noun}`} onPress={handleAdd} />;
   if (list.items.length === 0) {
     return (
       <Screen header={header}>
