@@ -46,11 +46,11 @@ export function useImageSection(kind: ImageKind): ImageSection {
   const resume = useCurrentResume();
   const isFileMissing = useMissingImages(resume)[kind];
   const [step, setStep] = useImageStep();
-  const opening = useExclusiveTask((error) => describeWriteFailure(error, 'open the picture'));
-  const saving = useExclusiveTask((error) => describeWriteFailure(error, `save the ${kind}`));
-  const settingsLaunch = useExclusiveTask(() => 'Could not open settings.');
+  const openTask = useExclusiveTask((error) => describeWriteFailure(error, 'open the picture'));
+  const saveTask = useExclusiveTask((error) => describeWriteFailure(error, `save the ${kind}`));
+  const settingsTask = useExclusiveTask(() => 'Could not open settings.');
   const target = { resumeId: resume.id, kind };
-  const openSettings = (): Promise<void> => settingsLaunch.runTask(() => services.systemSettings.openSettings());
+  const openSettings = (): Promise<void> => settingsTask.runTask(() => services.systemSettings.openSettings());
   const showOverview = (): void => setStep({ name: 'overview' });
   const showCropper = (image: WorkingImage): void => setStep({ name: 'crop', image });
 
@@ -81,7 +81,7 @@ export function useImageSection(kind: ImageKind): ImageSection {
 
   const cropRecoveredImage = useEffectEvent(() => {
     const recoveredImage = takeRecoveredImage(target);
-    if (recoveredImage) void opening.runTask(() => openPickedImage(services, kind, recoveredImage).then(showCropper));
+    if (recoveredImage) void openTask.runTask(() => openPickedImage(services, kind, recoveredImage).then(showCropper));
   });
   useEffect(() => cropRecoveredImage(), []);
 
@@ -90,15 +90,15 @@ export function useImageSection(kind: ImageKind): ImageSection {
     imagePath: isFileMissing ? null : resume.personal[`${kind}Uri`],
     isFileMissing,
     step,
-    isOpening: opening.isRunning,
-    isSaving: saving.isRunning,
+    isOpening: openTask.isRunning,
+    isSaving: saveTask.isRunning,
     showOverview,
     openSettings,
     startDrawing: () => setStep({ name: 'draw' }),
-    pickImage: (source) => opening.runTask(() => pickImage(source)),
-    cropStoredImage: (path) => opening.runTask(() => openStoredImage(services, kind, path).then(showCropper)),
-    saveCrop: (image, edit) => saving.runTask(() => storeEditedImage(services, image, edit).then(finishEditing)),
-    saveDrawing: (strokes) => saving.runTask(() => storeDrawnSignature(services, strokes).then(finishEditing)),
+    pickImage: (source) => openTask.runTask(() => pickImage(source)),
+    cropStoredImage: (path) => openTask.runTask(() => openStoredImage(services, kind, path).then(showCropper)),
+    saveCrop: (image, edit) => saveTask.runTask(() => storeEditedImage(services, image, edit).then(finishEditing)),
+    saveDrawing: (strokes) => saveTask.runTask(() => storeDrawnSignature(services, strokes).then(finishEditing)),
     removeImage: () => setImagePath(null),
   };
 }

@@ -11,7 +11,7 @@ import { SPACING } from '../../theme/tokens';
 
 const ALMOST_READY_FINDING_COUNT = 4;
 
-function getVerdict(findingCount: number, passedRatio: number): string {
+function getReadinessLabel(findingCount: number, passedRatio: number): string {
   if (findingCount === 0) return 'Ready to send';
   return findingCount <= ALMOST_READY_FINDING_COUNT && passedRatio > 2 / 3 ? 'Almost ready' : 'Not ready yet';
 }
@@ -23,7 +23,7 @@ export function ChecklistSummaryCard({ resume, result }: { resume: Resume; resul
     <OutlinedCard>
       <ThumbnailRow thumbnail={<PageThumbnail resume={resume} width={76} />}>
         <AppText role="heading" variant="titleLarge">
-          {getVerdict(findings.length, passedRatio)}
+          {getReadinessLabel(findings.length, passedRatio)}
         </AppText>
         <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.subtitle}>
           Checked on this phone

@@ -21,7 +21,7 @@ interface CoverageCardProps {
 // An ad pasted as one paragraph has no short first line, and a screen reader would read all of it.
 const AD_TITLE_PATTERN = /[^\s#*].{0,59}/;
 
-function getVerdict(percent: number): string {
+function getCoverageLabel(percent: number): string {
   if (percent >= 85) return 'Strong match';
   if (percent >= 60) return 'Good match';
   return percent >= 30 ? 'Partial match' : 'Low match';
@@ -35,9 +35,9 @@ export function CoverageCard({ matchedCount, keywordCount, adText, onEdit }: Cov
     <OutlinedCard>
       <View style={[styles.summary, !isStacked && styles.row]}>
         <CoverageRing percent={percent} />
-        <View style={[styles.verdict, !isStacked && styles.fill]}>
+        <View style={[styles.summaryText, !isStacked && styles.fill]}>
           <OverlineLabel label="Keyword coverage" style={styles.overline} />
-          <AppText variant="titleLarge">{getVerdict(percent)}</AppText>
+          <AppText variant="titleLarge">{getCoverageLabel(percent)}</AppText>
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {`Your resume has ${matchedCount} of the ${formatCount(keywordCount, 'keyword')} in this ad.`}
           </AppText>
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   summary: { gap: SPACING.lg, padding: SPACING.lg },
-  verdict: { gap: 2 },
+  summaryText: { gap: 2 },
   overline: { paddingHorizontal: 0 },
   ad: { gap: 10, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
 });

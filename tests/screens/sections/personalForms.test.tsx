@@ -86,7 +86,7 @@ describe('Personal details', () => {
 describe('links', () => {
   const links = ['https://a.example', 'https://b.example'];
 
-  it('saves an added link and drops a removed one', async () => {
+  it('saves a link that is added after a removal', async () => {
     const { readResume } = await openSection('Personal details', { personal: { links } });
     await pressButton('Remove link 1');
     await pressButton('Add link');

@@ -41,7 +41,7 @@ export function CropEditor({ section, image }: { section: ImageSection; image: W
     setEdit({ rotationDegrees: (rotationDegrees + 90) % 360, crop: rotateCrop(crop, imageSize) });
   }
 
-  // The bar gives way where it would leave too little height for the scroll view.
+  // The footer is omitted where it would leave too little height for the scroll view.
   const hasFooter = !isLargeFontScale && !areButtonsVisible;
   const sourceButtons = <SourceButtons section={section} />;
   return (

@@ -5,13 +5,14 @@ import { AppText } from '../../../components/AppText';
 import { AppIconButton } from '../../../components/controls/AppIconButton';
 import { OpacityPressable } from '../../../components/controls/OpacityPressable';
 import { OutlinedCard } from '../../../components/OutlinedCard';
+import { getTranslation } from '../../../document/content/getTranslation';
 import { useIsLargeFontScale } from '../../../hooks/useIsLargeFontScale';
 import { SPACING } from '../../../theme/tokens';
 import { TYPE_SCALE } from '../../../theme/typography';
 import type { ItemDetails } from './describeItems';
 import { HIDDEN_TEXT, HiddenLabel } from './HiddenLabel';
 
-const PRESENT_TEXT = 'Present';
+const PRESENT_TEXT = getTranslation('en').labels.present;
 
 interface ItemCardProps extends ItemDetails {
   title: string;
