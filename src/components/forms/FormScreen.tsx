@@ -48,7 +48,10 @@ export function FormScreen<Values extends FieldValues, Output>({
   });
 
   useEffect(() => {
-    if (initialFieldName) setFocus(initialFieldName);
+    if (!initialFieldName) return;
+    // Restoring a draft unregisters the fields until their next render.
+    const timeoutId = setTimeout(() => setFocus(initialFieldName));
+    return () => clearTimeout(timeoutId);
   }, [initialFieldName, setFocus]);
 
   const header = (

@@ -13,6 +13,8 @@ export interface FormTextFieldProps<Values extends FieldValues, Output> extends 
   name: FieldPathByValue<Values, string>;
   /** The field that the keyboard's Next key focuses. */
   nextName?: FieldPath<Values>;
+  /** The list that the field belongs to. Its errors are revalidated on blur. */
+  listName?: FieldPath<Values>;
   /** Applied on blur, so that the user sees the text that will be saved. */
   normalizeText?: (text: string) => string;
 }
@@ -21,10 +23,11 @@ export function FormTextField<Values extends FieldValues, Output>({
   form,
   name,
   nextName,
+  listName,
   normalizeText,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactNode {
-  const { value, errorMessage, onChange, onBlur, containerRef, inputRef } = useFormField(form, name);
+  const { value, errorMessage, onChange, onBlur, containerRef, inputRef } = useFormField(form, name, listName);
   const nextKeyProps: TextInputProps = nextName
     ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextName) }
     : {};

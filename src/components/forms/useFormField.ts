@@ -18,23 +18,33 @@ interface FormField<Value> {
 export function useFormField<Values extends FieldValues, Output, Name extends FieldPath<Values>>(
   form: SchemaForm<Values, Output>,
   name: Name,
+  listName?: FieldPath<Values>,
 ): FormField<FieldPathValue<Values, Name>> {
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref: registerFocusHandle, value, onChange, onBlur } = field;
   const scrollToField = use(ScrollToFieldContext);
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
-  const { getValues, trigger } = form;
+  // A list item that moves gets a new name, and then counts as unedited again.
+  const editedNameRef = useRef<Name>(null);
+  const { trigger } = form;
 
-  // Imported or pasted text can be invalid before the user has touched the field.
+  // Imported, pasted or restored text can be invalid before the user has touched the field.
   useEffect(() => {
-    if (getValues(name)) void trigger(name);
-  }, [getValues, trigger, name]);
+    if (value && editedNameRef.current !== name) void trigger(name);
+  }, [value, trigger, name]);
 
   function handleChange(newValue: unknown): void {
+    editedNameRef.current = name;
     onChange(newValue);
     // The form revalidates only touched fields, and a field that was flagged on mount is untouched.
     if (fieldState.invalid) void trigger(name);
+  }
+
+  function handleBlur(): void {
+    onBlur();
+    // Rules such as a list's item limit put their error on another item than the edited one.
+    if (listName && form.getFieldState(listName).invalid) void trigger(listName);
   }
 
   useImperativeHandle(registerFocusHandle, () => ({
@@ -46,5 +56,12 @@ export function useFormField<Values extends FieldValues, Output, Name extends Fi
     },
   }));
 
-  return { value, errorMessage: fieldState.error?.message, onChange: handleChange, onBlur, containerRef, inputRef };
+  return {
+    value,
+    errorMessage: fieldState.error?.message,
+    onChange: handleChange,
+    onBlur: handleBlur,
+    containerRef,
+    inputRef,
+  };
 }

@@ -84,6 +84,39 @@ describe('after termination', () => {
     expect(await listDraftKeys(services)).toEqual([]);
   });
 
+  it('flags invalid text in the draft', async () => {
+    const { services, editorUrl } = await openSection('Headline');
+    await typeText('Headline', 'x'.repeat(130));
+    await waitForWrites();
+
+    await restartApp(services, `${editorUrl}/headline`);
+
+    expect(await screen.findByText('Shorten this to 120 characters or fewer')).toBeOnTheScreen();
+  });
+
+  it('focuses the field that the link names', async () => {
+    const { services, editorUrl } = await openSection('Personal details');
+    await typeText('City', 'Pune');
+    await waitForWrites();
+
+    await restartApp(services, `${editorUrl}/personal?focus=phone`);
+
+    await waitFor(() => expect(getFocusedFieldLabel()).toBe('Phone'));
+  });
+
+  it('saves a draft without the link that it removed', async () => {
+    const { services, editorUrl, readResume } = await openSection('Personal details', {
+      personal: { links: ['https://a.example', 'https://b.example'] },
+    });
+    await pressButton('Remove link 1');
+    await waitForWrites();
+    await restartApp(services, `${editorUrl}/personal`);
+
+    await pressButton('Save');
+
+    expect((await readResume()).personal.links).toEqual(['https://b.example']);
+  });
+
   it('withdraws the Undo of a removed link when the draft is discarded', async () => {
     const { services, editorUrl } = await openSection('Personal details', {
       personal: { links: ['https://a.example'] },
@@ -198,6 +231,14 @@ it('does not flag the empty required fields of a new item', async () => {
   await openSection('Experience');
 
   await pressButton('Add job');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('does not flag a half-typed email address', async () => {
+  await openSection('Personal details');
+
+  await typeText('Email', 'maya@');
 
   expect(screen.queryByRole('alert')).toBeNull();
 });

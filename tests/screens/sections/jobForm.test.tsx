@@ -182,6 +182,15 @@ describe('bullets', () => {
     expect(screen.queryByText(/Over the limit/)).toBeNull();
   });
 
+  it('removes the limit error once another bullet is emptied', async () => {
+    await openJob();
+    await typeText('Bullet 1', buildBullets(11).join('\n'));
+
+    await fillField('Bullet 1', '');
+
+    expect(screen.queryByText(/Over the limit/)).toBeNull();
+  });
+
   it('continues in a new bullet on Return', async () => {
     await openJob({ details: ['One', 'Two'] });
 

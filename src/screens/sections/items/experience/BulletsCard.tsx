@@ -33,6 +33,7 @@ export function BulletsCard({ form }: { form: FormOf<ExperienceFormSchema> }): R
           <ParagraphField
             form={form}
             name={`details.${index}.text`}
+            listName="details"
             label={`Bullet ${index + 1}`}
             placeholder={`e.g. ${BULLET_EXAMPLES[index % BULLET_EXAMPLES.length]}`}
             characterLimit={MAX_LENGTH.detail}
