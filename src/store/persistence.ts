@@ -1,8 +1,11 @@
 import debounce from 'es-toolkit/compat/debounce';
+import { shallow } from 'zustand/shallow';
+import type { Settings } from '../domain/settings';
 import { describeWriteFailure } from '../services/storage/describeWriteFailure';
 import type { StorageServices } from '../services/storage/documentStorage';
 import type { Library } from '../services/storage/library';
 import { LibraryWriter } from '../services/storage/LibraryWriter';
+import { loadLibrary } from '../services/storage/loadLibrary';
 import { getLibrary, setLibrary, subscribeToLibrary } from './libraryState';
 import { useSaveStatusStore } from './saveStatusStore';
 import { dismissSnackbar, setPersistentSnackbar } from './snackbarStore';
@@ -51,6 +54,16 @@ export function stopPersistence(): void {
   activeSession?.unsubscribe();
   activeSession?.writer.discardPendingWrites();
   activeSession = null;
+}
+
+/** Stores all changes and reads the library again. Does nothing more when storing fails. */
+export async function reloadLibrary(services: StorageServices, defaultSettings: Settings): Promise<void> {
+  const initialLibrary = getLibrary();
+  if (!(await flushPendingWrites())) return;
+  const storedLibrary = await loadLibrary(services, defaultSettings);
+  // `storedLibrary` can lack a change that was made while it loaded.
+  if (!shallow(getLibrary(), initialLibrary)) return reloadLibrary(services, defaultSettings);
+  startPersistence(services, storedLibrary);
 }
 
 export function getLibraryWriter(): LibraryWriter {

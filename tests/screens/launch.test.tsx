@@ -1,9 +1,11 @@
+import { delay } from 'es-toolkit';
 import { screen } from 'expo-router/testing-library';
 import { createFakeServices } from '../../dev/services.fake';
 import { buildResume } from '../support/builders';
 import { mockAppState } from '../support/mockAppState';
 import { advanceTime, pressButton, pressControl, renderApp, waitForWrites } from '../support/renderApp';
 
+const READ_DELAY_MS = 100;
 const DAMAGED_CONTENT = '{"schemaVersion":1,"title":"Half';
 const resumes = [buildResume({ title: 'Sales CV' })];
 
@@ -68,16 +70,43 @@ describe('an unreadable resume', () => {
     expect(await services.keyValueStore.getItem('resume:unreadable')).toBeNull();
     expect(screen.queryByText('A resume could not be opened')).not.toBeOnTheScreen();
   });
+});
 
-  it('is loaded on Retry when only its read had failed', async () => {
+describe('a resume whose read failed', () => {
+  function renderWithFailedRead() {
     const services = createFakeServices();
     services.keyValueStore.unreadableKeys.add('resume:locked');
-    await renderApp({ services, resumes: [...resumes, buildResume({ id: 'locked', title: 'Locked CV' })] });
+    return renderApp({ services, resumes: [...resumes, buildResume({ id: 'locked', title: 'Locked CV' })] });
+  }
+
+  it('is loaded on Retry', async () => {
+    const services = await renderWithFailedRead();
     services.keyValueStore.unreadableKeys.clear();
 
     await pressButton('Retry');
 
     expect(screen.getByText('Locked CV')).toBeOnTheScreen();
+  });
+
+  it('reports a Retry that fails too', async () => {
+    await renderWithFailedRead();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('This phone’s storage did not respond. Try again.')).toBeOnTheScreen();
+  });
+
+  it('keeps a change that is made during Retry', async () => {
+    const { keyValueStore } = await renderWithFailedRead();
+    const keys = await keyValueStore.getAllKeys();
+    jest.spyOn(keyValueStore, 'getAllKeys').mockImplementationOnce(() => delay(READ_DELAY_MS).then(() => keys));
+    await pressButton('Retry');
+    await pressControl('tab', 'Settings');
+
+    await pressControl('radio', 'Dark');
+    await advanceTime(READ_DELAY_MS);
+
+    expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
   });
 });
 

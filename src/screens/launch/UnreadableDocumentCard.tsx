@@ -11,8 +11,8 @@ import { writeExportFile } from '../../services/exports/writeExportFile';
 import { describeWriteFailure } from '../../services/storage/describeWriteFailure';
 import { getDefaultSettings } from '../../services/storage/getDefaultSettings';
 import type { UnreadableDocument } from '../../services/storage/library';
-import { loadLibrary } from '../../services/storage/loadLibrary';
-import { flushPendingWrites, getLibraryWriter, startPersistence } from '../../store/persistence';
+import { getLibrary } from '../../store/libraryState';
+import { getLibraryWriter, reloadLibrary } from '../../store/persistence';
 import { describeUnreadableDocument } from './describeUnreadableDocument';
 
 const EXPORT_DESCRIPTION = { fileName: 'Hireleaf_Unreadable_Data.json', mimeType: 'application/json' };
@@ -27,8 +27,12 @@ export function UnreadableDocumentCard({ document }: { document: UnreadableDocum
     exportFile(method, () => writeExportFile(services, { ...EXPORT_DESCRIPTION, content: document.content ?? '' })),
   );
 
-  async function reloadLibrary(): Promise<void> {
-    if (await flushPendingWrites()) startPersistence(services, await loadLibrary(services, getDefaultSettings()));
+  async function retryRead(): Promise<void> {
+    await reloadLibrary(services, getDefaultSettings());
+    const isUnread = getLibrary().unreadableDocuments.some(
+      ({ key, content }) => key === document.key && content === null,
+    );
+    if (isUnread) throw new Error(`Cannot read key "${document.key}"`);
   }
 
   return (
@@ -40,7 +44,7 @@ export function UnreadableDocumentCard({ document }: { document: UnreadableDocum
         onPress={() => setOverlay('delete')}
       />
       {document.content === null ? (
-        <AppButton variant="text" label="Retry" onPress={() => runTask(reloadLibrary)} />
+        <AppButton variant="text" label="Retry" onPress={() => runTask(retryRead)} />
       ) : (
         <AppButton
           variant="text"
