@@ -41,6 +41,12 @@ describe('applyGreeting', () => {
     },
   );
 
+  it.each(['Madame', 'Estimada Sra.', 'Prezada Sra.'])('finds the greeting %j beneath an address', (salutation) => {
+    const body = addressLetter(`Madame la Directrice\nAcme\n\n${salutation} Ito,\n\nText`, 'Chen', 'Ito');
+
+    expect(body).toBe(`Madame la Directrice\nAcme\n\n${salutation} Chen,\n\nText`);
+  });
+
   it('keeps a shortened name while the addressee is unchanged', () => {
     expect(addressLetter('Dear Ms Ito,\n\nText', 'Ms Yui Ito', 'Ms Yui Ito')).toBe('Dear Ms Ito,\n\nText');
   });

@@ -4,7 +4,9 @@ import { compact } from 'es-toolkit';
 export const GENERIC_ADDRESSEE = 'Hiring Manager';
 
 // Matches on any line, because a pasted letter can start with an address, a date or a subject.
-const FORMAL_GREETING_PATTERN = /^(?:dear|to whom|sehr geehrter?) [^,:!\n]{1,60}[,:!]?$/im;
+// Only its comma distinguishes a French greeting from the first line of an address.
+const FORMAL_GREETING_PATTERN =
+  /^(?:(?:dear|to whom|sehr geehrter?|estimad[ao]s?|prezad[ao]s?) [^,:!\n]{1,60}[,:!]?|(?:madame|monsieur)\b.{0,60},)$/im;
 // A short first line that ends in a comma or colon, which covers most languages.
 const GREETING_LINE_PATTERN = /^.{1,60}[,:，：،](?=\n)/;
 const ENGLISH_GREETING_PATTERN = /^(?:dear|hello|hi|to whom)(?![\w-])[^,:!\n]*[,:!]?/i;

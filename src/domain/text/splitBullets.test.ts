@@ -26,6 +26,14 @@ it('keeps an ordinal that starts only one line', () => {
   expect(splitBullets('1. Platz im Ranking\nUmsatz gesteigert')).toEqual(['1. Platz im Ranking', 'Umsatz gesteigert']);
 });
 
+it('joins a word that wrapped at its hyphen', () => {
+  expect(splitBullets('• Led a cross-\nfunctional team')).toEqual(['Led a cross-functional team']);
+});
+
+it('keeps the space after a dash that ends a wrapped line', () => {
+  expect(splitBullets('• Led sales -\nup 12%')).toEqual(['Led sales - up 12%']);
+});
+
 it('joins the wrapped lines of a marked item', () => {
   expect(splitBullets('• Cut infections by\n38% in\ntwo years\n• Led')).toEqual([
     'Cut infections by 38% in two years',

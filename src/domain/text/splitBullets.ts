@@ -6,9 +6,14 @@ import { normalizeMultiline } from './normalizeText';
 const BULLET_MARKER_PATTERN =
   /^(?:[•‣⁃·→✓✔✅❖🔹🔸\u25A0-\u25FF\u2794-\u27BE\uF020-\uF0FF]\uFE0F? ?|[-–—*](?: |$)|-(?=\p{Lu}))/u;
 const NUMBER_MARKER_PATTERN = /^\d{1,2}[.)](?: |$)/;
+const TRAILING_HYPHEN_PATTERN = /[\p{L}\d]-$/u;
 
 export function hasBulletMarker(line: string): boolean {
   return BULLET_MARKER_PATTERN.test(line);
+}
+
+function joinWrappedLine(text: string, line: string): string {
+  return TRAILING_HYPHEN_PATTERN.test(text) ? text + line : `${text} ${line}`.trim();
 }
 
 /**
@@ -29,7 +34,7 @@ export function splitBullets(text: string): string[] {
     );
     const hasMarker = content !== line;
     if (isInMarkedItem && !hasMarker && line !== '') {
-      bullets.push(`${bullets.pop()} ${content}`.trim());
+      bullets.push(joinWrappedLine(bullets.pop() ?? '', content));
     } else {
       bullets.push(content);
       isInMarkedItem = hasMarker;
