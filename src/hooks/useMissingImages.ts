@@ -1,12 +1,8 @@
 import { useCallback } from 'react';
+import type { MissingImages } from '../domain/images/imageKind';
 import type { Resume } from '../domain/resume/resumeSchema';
 import { useAsyncValue } from './useAsyncValue';
 import { useServices } from './useServices';
-
-export interface MissingImages {
-  photo: boolean;
-  signature: boolean;
-}
 
 function useIsFileMissing(path: string | null): boolean {
   const { documentFiles } = useServices();
@@ -18,7 +14,6 @@ function useIsFileMissing(path: string | null): boolean {
   return !isLoading && value === true;
 }
 
-/** Reports each image that `resume` refers to although its file does not exist. */
 export function useMissingImages({ personal }: Resume): MissingImages {
   return { photo: useIsFileMissing(personal.photoUri), signature: useIsFileMissing(personal.signatureUri) };
 }

@@ -1,16 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { TEMPLATES } from '../document/templates/registry';
+import { EXAMPLE_TEXTS } from '../document/exampleTexts';
+import { getTemplate } from '../document/templates/registry';
+import type { MissingImages } from '../domain/images/imageKind';
 import type { Resume } from '../domain/resume/resumeSchema';
 import { hasFullName } from '../domain/resume/sectionContent';
-import { listExampleTexts } from '../domain/review/checks/findExampleText';
 import { type ChecklistResult, runChecklist } from '../domain/review/runChecklist';
 import { layoutResume } from '../services/pdf/layoutResume';
 import { useSettingsStore } from '../store/settingsStore';
 import { useAsyncValue } from './useAsyncValue';
 import { useServices } from './useServices';
-
-const EXAMPLE_TEXTS = new Set(listExampleTexts(TEMPLATES.map(({ example }) => example)));
 
 /** Returns `null` until the pages are laid out, and after a layout failure, whose cause Preview reports. */
 function useHasShortSecondPage(currentResume: Resume): boolean | null {
@@ -29,10 +28,13 @@ function useHasShortSecondPage(currentResume: Resume): boolean | null {
 }
 
 /** Runs the checklist on `resume`. The page check joins the result once the pages are laid out. */
-export function useReviewFindings(resume: Resume): ChecklistResult {
+export function useReviewFindings(resume: Resume, missingImages: MissingImages): ChecklistResult {
   const hasShortSecondPage = useHasShortSecondPage(resume);
+  const photo = missingImages.photo && getTemplate(resume.templateId).hasPhoto;
+  const { signature } = missingImages;
   return useMemo(
-    () => runChecklist(resume, { exampleTexts: EXAMPLE_TEXTS, hasShortSecondPage }),
-    [resume, hasShortSecondPage],
+    () =>
+      runChecklist(resume, { exampleTexts: EXAMPLE_TEXTS, hasShortSecondPage, missingImages: { photo, signature } }),
+    [resume, hasShortSecondPage, photo, signature],
   );
 }

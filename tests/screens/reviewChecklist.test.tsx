@@ -41,6 +41,20 @@ it('leads from a ready resume to Preview', async () => {
   expect(screen).toHavePathname('/resume/cv/preview');
 });
 
+it('counts a missing image file as a finding', async () => {
+  const resume = buildReadyResume({ templateId: 'modern', personal: { ...contacts, photoUri: 'images/missing.jpg' } });
+
+  await renderApp({ url: '/resume/cv', resumes: [resume] });
+
+  expect(await screen.findByText('1 to fix')).toBeOnTheScreen();
+});
+
+it('ignores a missing photo that the template does not print', async () => {
+  await openReview({ templateId: 'executive', personal: { ...contacts, photoUri: 'images/missing.jpg' } });
+
+  expect(screen.getByText('Ready to send')).toBeOnTheScreen();
+});
+
 it('opens the job form at the bullet of a finding', async () => {
   await openReview({ experience: [buildJob('Cut churn by 12%.', 'Responsible for billing.')] });
 

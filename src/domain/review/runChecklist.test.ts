@@ -9,14 +9,15 @@ import {
   type ResumeOverrides,
 } from '../../../tests/support/builders';
 import { createExampleResume } from '../../document/createExampleResume';
+import { EXAMPLE_TEXTS } from '../../document/exampleTexts';
 import { TEMPLATES } from '../../document/templates/registry';
 import { DECLARATION_STARTERS } from '../resume/starterTexts';
-import { listExampleTexts } from './checks/findExampleText';
 import { runChecklist } from './runChecklist';
 
 const context = {
-  exampleTexts: new Set(listExampleTexts(TEMPLATES.map(({ example }) => example))),
+  exampleTexts: EXAMPLE_TEXTS,
   hasShortSecondPage: null,
+  missingImages: { photo: false, signature: false },
 };
 const contacts = { fullName: 'Maya Okonedo', email: 'maya@example.com', phone: '555 0142' };
 const weakJob = buildExperience({ company: 'Acme', details: ['Responsible for my team.'] });

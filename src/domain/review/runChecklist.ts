@@ -1,3 +1,4 @@
+import type { MissingImages } from '../images/imageKind';
 import { omitHiddenContent } from '../resume/omitHiddenContent';
 import type { Resume } from '../resume/resumeSchema';
 import { findDuplicateSkills } from './checks/findDuplicateSkills';
@@ -9,6 +10,7 @@ import { findJobsWithoutResults } from './checks/findJobsWithoutResults';
 import { findLongBullets } from './checks/findLongBullets';
 import { findMissingBackground } from './checks/findMissingBackground';
 import { findMissingContactDetails } from './checks/findMissingContactDetails';
+import { findMissingImages } from './checks/findMissingImages';
 import { findMissingSkills } from './checks/findMissingSkills';
 import { findPageOverflow } from './checks/findPageOverflow';
 import { findRepeatedVerbs } from './checks/findRepeatedVerbs';
@@ -21,6 +23,7 @@ interface ChecklistContext {
   exampleTexts: ReadonlySet<string>;
   /** `null` while the page layout is unknown. */
   hasShortSecondPage: boolean | null;
+  missingImages: MissingImages;
 }
 
 interface Check {
@@ -36,11 +39,12 @@ export interface ChecklistResult {
   checkCount: number;
 }
 
-function listChecks(resume: Resume, { exampleTexts, hasShortSecondPage }: ChecklistContext): Check[] {
+function listChecks(resume: Resume, { exampleTexts, hasShortSecondPage, missingImages }: ChecklistContext): Check[] {
   const jobCount = resume.experience.length;
   const hasBullets = resume.experience.some(({ details }) => details.length > 0);
   const hasEnglishBullets = hasBullets && resume.documentLanguage === 'en';
   const showsSkills = !resume.hiddenSections.includes('skills');
+  const hasImage = Boolean(resume.personal.photoUri ?? resume.personal.signatureUri);
 
   return [
     { passedLabel: 'Name, email and phone are present', findProblems: findMissingContactDetails, isApplicable: true },
@@ -63,6 +67,11 @@ function listChecks(resume: Resume, { exampleTexts, hasShortSecondPage }: Checkl
     { passedLabel: 'The newest job comes first', findProblems: findJobsOutOfOrder, isApplicable: jobCount > 1 },
     { passedLabel: 'Skills are listed', findProblems: findMissingSkills, isApplicable: showsSkills },
     { passedLabel: 'No skill is repeated', findProblems: findDuplicateSkills, isApplicable: resume.skills.length > 1 },
+    {
+      passedLabel: 'No image is missing',
+      findProblems: () => findMissingImages(resume, missingImages),
+      isApplicable: hasImage,
+    },
     {
       passedLabel: 'No stray lines on a second page',
       findProblems: () => findPageOverflow(hasShortSecondPage === true),

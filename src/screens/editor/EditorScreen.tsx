@@ -57,7 +57,7 @@ function Editor(): ReactNode {
   return (
     <Screen header={header} footer={footer}>
       <ScreenScrollView>
-        <SummaryCard resume={resume} />
+        <SummaryCard resume={resume} missingImages={missingImages} />
         <PinnedSections resume={resume} missingImages={missingImages} />
         <MovableSections resume={resume} missingImages={missingImages} />
         <AddSectionControl resume={resume} />

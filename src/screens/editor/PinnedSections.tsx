@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { LabeledGroup } from '../../components/LabeledGroup';
 import { DividedCard } from '../../components/lists/DividedCard';
+import type { MissingImages } from '../../domain/images/imageKind';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { PINNED_SECTION_KEYS } from '../../domain/resume/sectionIds';
-import type { MissingImages } from '../../hooks/useMissingImages';
 import { getSectionStatus } from './getSectionStatus';
 import { SectionRow } from './SectionRow';
 

@@ -8,6 +8,7 @@ import { PageThumbnail } from '../../components/pages/PageThumbnail';
 import { ThumbnailRow } from '../../components/pages/ThumbnailRow';
 import { ResumeCompletionBar } from '../../components/resume/ResumeCompletionBar';
 import { getTemplate } from '../../document/templates/registry';
+import type { MissingImages } from '../../domain/images/imageKind';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { getCompletion, hasFullName } from '../../domain/resume/sectionContent';
 import { useIsLargeFontScale } from '../../hooks/useIsLargeFontScale';
@@ -16,7 +17,12 @@ import { useThemeColors } from '../../theme/themes';
 import { SPACING } from '../../theme/tokens';
 import { SummaryLink } from './SummaryLink';
 
-export function SummaryCard({ resume }: { resume: Resume }): ReactNode {
+interface SummaryCardProps {
+  resume: Resume;
+  missingImages: MissingImages;
+}
+
+export function SummaryCard({ resume, missingImages }: SummaryCardProps): ReactNode {
   const colors = useThemeColors();
   const isSideBySide = !useIsLargeFontScale();
   const hasName = hasFullName(resume);
@@ -43,14 +49,14 @@ export function SummaryCard({ resume }: { resume: Resume }): ReactNode {
           onPress={() => router.navigate(`/resume/${resume.id}/template`)}
         />
         <View style={[styles.separator, { backgroundColor: colors.outlineVariant }]} />
-        <ReviewLink resume={resume} />
+        <ReviewLink resume={resume} missingImages={missingImages} />
       </View>
     </OutlinedCard>
   );
 }
 
-function ReviewLink({ resume }: { resume: Resume }): ReactNode {
-  const findingCount = useReviewFindings(resume).findings.length;
+function ReviewLink({ resume, missingImages }: SummaryCardProps): ReactNode {
+  const findingCount = useReviewFindings(resume, missingImages).findings.length;
   const linkProps = {
     icon: 'clipboard-check-outline',
     title: 'Review',

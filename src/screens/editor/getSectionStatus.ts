@@ -1,9 +1,9 @@
 import { getSectionLabels } from '../../components/resume/sectionLabels';
 import { formatCount } from '../../domain/formatCount';
+import type { MissingImages } from '../../domain/images/imageKind';
 import type { Resume } from '../../domain/resume/resumeSchema';
 import { countSectionContent, hasFullName } from '../../domain/resume/sectionContent';
 import type { SectionId } from '../../domain/resume/sectionIds';
-import type { MissingImages } from '../../hooks/useMissingImages';
 
 export interface SectionStatus {
   state: 'empty' | 'complete' | 'flagged';

@@ -4,13 +4,14 @@ import { AppButton } from '../../components/controls/AppButton';
 import { LabeledGroup } from '../../components/LabeledGroup';
 import { DividedCard } from '../../components/lists/DividedCard';
 import type { Resume } from '../../domain/resume/resumeSchema';
+import { useMissingImages } from '../../hooks/useMissingImages';
 import { useReviewFindings } from '../../hooks/useReviewFindings';
 import { ChecklistSummaryCard } from './ChecklistSummaryCard';
 import { FindingRow } from './FindingRow';
 import { PassedChecks } from './PassedChecks';
 
 export function Checklist({ resume }: { resume: Resume }): ReactNode {
-  const result = useReviewFindings(resume);
+  const result = useReviewFindings(resume, useMissingImages(resume));
   const { findings, passedLabels } = result;
   const isReady = findings.length === 0;
 

@@ -1,11 +1,12 @@
 import { buildExperience, buildResume, buildSkill } from '../../../../tests/support/builders';
 import { findExampleText, listExampleTexts } from './findExampleText';
 
-const example = {
-  objective: '',
-  jobs: [{ role: 'Analyst', details: ['Built reports.', 'Led audits.'], end: null }],
-  skills: ['SQL'],
-};
+const example = buildResume({
+  experience: [
+    buildExperience({ role: 'Analyst', company: 'Example Ltd', details: ['Built reports.', 'Led audits.'] }),
+  ],
+  skills: [buildSkill({ name: 'SQL' }), buildSkill({ name: 'Redis' })],
+});
 const exampleTexts = new Set(listExampleTexts(example));
 
 it('reports a job once, at its first unchanged field', () => {
@@ -21,6 +22,12 @@ it('passes a role and a skill that the user shares with the example', () => {
     experience: [buildExperience({ role: 'Analyst' })],
     skills: [buildSkill({ name: 'SQL' })],
   });
+
+  expect(findExampleText(resume, exampleTexts)).toEqual([]);
+});
+
+it('passes an employer that the example lists as a skill', () => {
+  const resume = buildResume({ experience: [buildExperience({ company: 'Redis' })] });
 
   expect(findExampleText(resume, exampleTexts)).toEqual([]);
 });

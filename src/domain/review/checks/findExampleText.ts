@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ListItem } from '../../resume/itemSchemas';
 import type { Resume } from '../../resume/resumeSchema';
 import type { ListSectionKey } from '../../resume/sectionIds';
@@ -46,10 +47,9 @@ function listIdentifyingFields(resume: Resume): FieldGroup[] {
   ];
 }
 
-/** Returns every non-empty string in `examples`, at any depth. */
-export function listExampleTexts(examples: unknown): string[] {
-  if (typeof examples === 'string') return examples ? [examples] : [];
-  return Object.values(examples ?? {}).flatMap(listExampleTexts);
+/** Returns the texts of `exampleResume` that a user has to replace. */
+export function listExampleTexts(exampleResume: Resume): string[] {
+  return compact(listIdentifyingFields(exampleResume).flatMap(({ fields }) => fields.map(({ text }) => text)));
 }
 
 /** Reports each item once, at its first field whose text is in `exampleTexts`. */
