@@ -84,6 +84,12 @@ describe('a render error', () => {
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   });
 
+  it('offers no Back button in a tab', async () => {
+    await renderFailingScreen();
+
+    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  });
+
   it('leaves the other tabs usable', async () => {
     await renderFailingScreen();
 

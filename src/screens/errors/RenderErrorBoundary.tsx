@@ -6,7 +6,7 @@ interface RenderErrorState {
 }
 
 /** Catches a render error of one screen, so that navigation and pending writes outlive it. */
-export class RenderErrorBoundary extends Component<PropsWithChildren, RenderErrorState> {
+export class RenderErrorBoundary extends Component<PropsWithChildren<{ isTab?: boolean }>, RenderErrorState> {
   state = { hasError: false };
 
   static getDerivedStateFromError(): RenderErrorState {
@@ -15,6 +15,6 @@ export class RenderErrorBoundary extends Component<PropsWithChildren, RenderErro
 
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return <RenderErrorScreen onRetry={() => this.setState({ hasError: false })} />;
+    return <RenderErrorScreen isTab={this.props.isTab} onRetry={() => this.setState({ hasError: false })} />;
   }
 }

@@ -5,9 +5,14 @@ import { AppHeader } from '../../components/layout/AppHeader';
 import { Screen } from '../../components/layout/Screen';
 import { BadgedPageIllustration } from '../../components/pages/BadgedPageIllustration';
 
-export function RenderErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+interface RenderErrorScreenProps {
+  isTab?: boolean;
+  onRetry: () => void;
+}
+
+export function RenderErrorScreen({ isTab, onRetry }: RenderErrorScreenProps): ReactNode {
   return (
-    <Screen header={<AppHeader title="Hireleaf" />}>
+    <Screen isTab={isTab} header={<AppHeader leading={isTab ? 'logo' : 'back'} title="Hireleaf" />}>
       <EmptyState
         illustration={<BadgedPageIllustration icon="alert-outline" tone="error" />}
         title="Something went wrong"

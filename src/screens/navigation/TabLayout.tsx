@@ -18,7 +18,7 @@ const TABS: { routeName: string; label: string; icon: IconName; selectedIcon: Ic
 export function TabLayout(): ReactNode {
   return (
     <Tabs
-      screenLayout={({ children }) => <RenderErrorBoundary>{children}</RenderErrorBoundary>}
+      screenLayout={({ children }) => <RenderErrorBoundary isTab>{children}</RenderErrorBoundary>}
       screenOptions={{ headerShown: false }}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     />
