@@ -76,6 +76,9 @@ export const IMAGE_SCENARIOS: Scenario[] = [
     preview: { route: '/resume/showcase', imageBase64ByPath: {} },
     async run(app, capture) {
       await capture('editor');
+      await app.press('Review');
+      await capture('review');
+      await app.press('Back');
       await app.press('Photo');
       await capture('photo');
     },

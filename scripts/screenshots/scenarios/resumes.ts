@@ -71,4 +71,15 @@ export const RESUME_SCENARIOS: Scenario[] = [
       await capture('screen');
     },
   },
+  {
+    name: 'render-error-tab',
+    preview: { route: '/settings' },
+    async run(app, capture) {
+      // A resume card calls this method to format its edit date.
+      await app.page.evaluate('delete Date.prototype.getFullYear');
+      await app.press('Resumes', 'tab');
+      await app.waitForText('Something went wrong');
+      await capture('resumes');
+    },
+  },
 ];

@@ -1,5 +1,7 @@
 import { setStandInModes } from '../../preview/openPreview';
+import type { AppDriver } from '../AppDriver';
 import type { Scenario } from '../scenario';
+import { JOB_AD } from '../seedData';
 
 const STORE_TRUNCATED_RESUME_SCRIPT = `if (window === top) localStorage.setItem('keyValue/resume:truncated', '{"id":');`;
 
@@ -11,15 +13,29 @@ const FAIL_READS_SCRIPT = `{
   };
 }`;
 
+async function restartWithDraft(app: AppDriver): Promise<void> {
+  await app.page.waitForFunction(() => Object.keys(localStorage).some((key) => key.startsWith('keyValue/draft:')));
+  await app.page.reload();
+  await app.waitForText('Draft restored');
+}
+
 export const STORAGE_SCENARIOS: Scenario[] = [
   {
     name: 'storage-draft',
     preview: { route: '/resume/showcase/headline' },
     async run(app, capture) {
       await app.fillField('Headline', 'Director of Prod');
-      await app.page.waitForFunction(() => Object.keys(localStorage).some((key) => key.startsWith('keyValue/draft:')));
-      await app.page.reload();
-      await app.waitForText('Draft restored');
+      await restartWithDraft(app);
+      await capture('restored');
+    },
+  },
+  {
+    name: 'storage-job-ad-draft',
+    preview: { route: '/resume/showcase/review' },
+    async run(app, capture) {
+      await app.press('Job match', 'radio');
+      await app.fillField('Job ad', JOB_AD);
+      await restartWithDraft(app);
       await capture('restored');
     },
   },
