@@ -8,5 +8,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['android', 'ios', 'web'],
-  web: { output: 'single', favicon: '../assets/icons/logo.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/icons/logo.png') },
 };
