@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_COUNT, MAX_LENGTH } from '../limits';
 import { periodSchema, type Experience, type ListItem, type Period } from '../resume/itemSchemas';
 import { normalizeSingleLine } from '../text/normalizeText';
-import { splitBullets } from '../text/splitBullets';
+import { removeBulletMarker } from '../text/splitBullets';
 import { clearEndIfCurrent, periodOrderCheck } from './periodRules';
 import {
   convertEmptyToNull,
@@ -23,9 +23,8 @@ interface ExperienceFormValues extends Period {
 
 export type ExperienceFormSchema = z.ZodType<Omit<Experience, keyof ListItem>, ExperienceFormValues>;
 
-/** Removes a typed list marker, since the template prints its own. */
 export function normalizeBullet(text: string): string {
-  return splitBullets(normalizeSingleLine(text)).join('');
+  return removeBulletMarker(normalizeSingleLine(text));
 }
 
 function createDetailsSchema(maxCount: number): z.ZodType<string[], ExperienceFormValues['details']> {

@@ -12,6 +12,11 @@ export function hasBulletMarker(line: string): boolean {
   return BULLET_MARKER_PATTERN.test(line);
 }
 
+/** Returns `line` without its list marker, since a template prints its own. */
+export function removeBulletMarker(line: string): string {
+  return line.replace(BULLET_MARKER_PATTERN, '');
+}
+
 function joinWrappedLine(text: string, line: string): string {
   return TRAILING_HYPHEN_PATTERN.test(text) ? text + line : `${text} ${line}`.trim();
 }
@@ -28,10 +33,8 @@ export function splitBullets(text: string): string[] {
   let isInMarkedItem = false;
 
   for (const line of lines) {
-    const content = line.replace(
-      isNumbered && !hasBulletMarker(line) ? NUMBER_MARKER_PATTERN : BULLET_MARKER_PATTERN,
-      '',
-    );
+    const content =
+      isNumbered && !hasBulletMarker(line) ? line.replace(NUMBER_MARKER_PATTERN, '') : removeBulletMarker(line);
     const hasMarker = content !== line;
     if (isInMarkedItem && !hasMarker && line !== '') {
       bullets.push(joinWrappedLine(bullets.pop() ?? '', content));

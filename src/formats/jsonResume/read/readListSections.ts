@@ -1,7 +1,8 @@
+import { compact } from 'es-toolkit';
 import type { Achievement, Education, Experience, Hobby, Project } from '../../../domain/resume/itemSchemas';
 import type { Resume } from '../../../domain/resume/resumeSchema';
 import type { ListSectionKey } from '../../../domain/resume/sectionIds';
-import { hasBulletMarker, splitBullets } from '../../../domain/text/splitBullets';
+import { removeBulletMarker } from '../../../domain/text/splitBullets';
 import { joinText } from '../../joinText';
 import { PERIOD_KEYS } from '../vocabulary';
 import { createItems, type ItemFields } from './createItems';
@@ -24,9 +25,8 @@ export function readListSections(root: FieldReader, createId: () => string): Pic
   };
 }
 
-/** Removes list markers, since the template prints its own. */
 function readHighlights(item: FieldReader): string[] {
-  return item.readLines('highlights').flatMap((line) => (hasBulletMarker(line) ? splitBullets(line) : line));
+  return compact(item.readLines('highlights').map(removeBulletMarker));
 }
 
 /** Reads the text fields `keys`, then `highlights` as bulleted lines. */
