@@ -47,6 +47,12 @@ describe('applyGreeting', () => {
     expect(body).toBe(`Madame la Directrice\nAcme\n\n${salutation} Chen,\n\nText`);
   });
 
+  it('does not take a French closing formula for the greeting', () => {
+    const text = 'Veuillez agréer,\nMadame,\nmes salutations.';
+
+    expect(addressLetter(`Bonjour Mme Ito,\n\n${text}`, 'Mme Chen', 'Mme Ito')).toBe(`Bonjour Mme Chen,\n\n${text}`);
+  });
+
   it('keeps a shortened name while the addressee is unchanged', () => {
     expect(addressLetter('Dear Ms Ito,\n\nText', 'Ms Yui Ito', 'Ms Yui Ito')).toBe('Dear Ms Ito,\n\nText');
   });

@@ -4,12 +4,13 @@ import { compact } from 'es-toolkit';
 export const GENERIC_ADDRESSEE = 'Hiring Manager';
 
 // Matches on any line, because a pasted letter can start with an address, a date or a subject.
-// Only its comma distinguishes a French greeting from the first line of an address.
-const FORMAL_GREETING_PATTERN =
-  /^(?:(?:dear|to whom|sehr geehrter?|estimad[ao]s?|prezad[ao]s?) [^,:!\n]{1,60}[,:!]?|(?:madame|monsieur)\b.{0,60},)$/im;
+const FORMAL_GREETING_PATTERN = /^(?:dear|to whom|sehr geehrter?) [^,:!\n]{1,60}[,:!]?$/im;
 // A short first line that ends in a comma or colon, which covers most languages.
 const GREETING_LINE_PATTERN = /^.{1,60}[,:，：،](?=\n)/;
 const ENGLISH_GREETING_PATTERN = /^(?:dear|hello|hi|to whom)(?![\w-])[^,:!\n]*[,:!]?/i;
+// Tried last, because these words can also start a sentence or a line of a French closing formula.
+const AMBIGUOUS_GREETING_PATTERN =
+  /^(?:(?:estimad|prezad)[ao]s? [^,:!\n]{1,60}[,:!]?|(?:madame|monsieur)\b.{0,60},)$/im;
 const DEAR_NAME_PATTERN = /^dear ([^,:!]{1,40})[,:!]$/i;
 // Scripts without letter case, such as Chinese, put no space around a name.
 const CASED_LETTER_PATTERN = /[\p{Lu}\p{Ll}]/u;
@@ -17,7 +18,10 @@ const CASED_LETTER_PATTERN = /[\p{Lu}\p{Ll}]/u;
 /** Without a greeting, all of `body` is `text`. */
 function splitAtGreeting(body: string): { letterhead: string; greeting: string; text: string } {
   const match =
-    FORMAL_GREETING_PATTERN.exec(body) ?? GREETING_LINE_PATTERN.exec(body) ?? ENGLISH_GREETING_PATTERN.exec(body);
+    FORMAL_GREETING_PATTERN.exec(body) ??
+    GREETING_LINE_PATTERN.exec(body) ??
+    ENGLISH_GREETING_PATTERN.exec(body) ??
+    AMBIGUOUS_GREETING_PATTERN.exec(body);
   if (!match) return { letterhead: '', greeting: '', text: body };
   const [greeting] = match;
   return { letterhead: body.slice(0, match.index), greeting, text: body.slice(match.index + greeting.length) };
