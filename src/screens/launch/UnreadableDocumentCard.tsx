@@ -29,10 +29,10 @@ export function UnreadableDocumentCard({ document }: { document: UnreadableDocum
 
   async function retryRead(): Promise<void> {
     await reloadLibrary(services, getDefaultSettings());
-    const isUnread = getLibrary().unreadableDocuments.some(
+    const hasReadFailed = getLibrary().unreadableDocuments.some(
       ({ key, content }) => key === document.key && content === null,
     );
-    if (isUnread) throw new Error(`Cannot read key "${document.key}"`);
+    if (hasReadFailed) throw new Error(`Cannot read key "${document.key}"`);
   }
 
   return (
